@@ -53,9 +53,9 @@ func (f *outlierFilter) addFix(next fix) {
 		return
 	}
 	last := f.points[len(f.points)-1].fix
-	latest := last
+	successor, latest := next, last
 	if len(f.rejected) > 0 {
-		latest = f.rejected[len(f.rejected)-1]
+		successor, latest = f.rejected[0], f.rejected[len(f.rejected)-1]
 	}
 	if next.offsetMs-latest.offsetMs < minFixIntervalMs {
 		return
@@ -70,7 +70,9 @@ func (f *outlierFilter) addFix(next fix) {
 			return
 		}
 		f.noiseM += (errorM/max(elapsedSec, 1) - f.noiseM) / noiseSampleCount
-	} else if displacement.length() > gateRadiusM+maxSprintSpeedMps*elapsedSec {
+	} else if displacement.length() > gateRadiusM+maxSprintSpeedMps*getElapsedSec(last, successor) {
+		// The limit does not grow while fixes are rejected, or it would soon
+		// connect the track to an outlier that was accepted as its first point.
 		f.rejectFix(next)
 		return
 	}
