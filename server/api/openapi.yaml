@@ -7,7 +7,1271 @@ info:
     Names carry their unit, optional values are absent, and lists use keyset cursors.
 security:
   - bearerAuth: []
-paths: {}
+paths:
+  /alerts:
+    get:
+      operationId: listAlerts
+      tags:
+        - draft
+      summary: List the caller's alerts, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: isUnreadOnly
+          in: query
+          description: Used to catch up on alerts that arrived without an open socket.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of alerts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /alerts/unread-count:
+    get:
+      operationId: getUnreadAlertCount
+      tags:
+        - draft
+      summary: Count the caller's unread alerts.
+      responses:
+        "200":
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadAlertCount"
+        default:
+          $ref: "#/components/responses/Error"
+  /alerts/read:
+    post:
+      operationId: markAlertsRead
+      tags:
+        - draft
+      summary: Mark alerts as read.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AlertSelection"
+      responses:
+        "200":
+          description: The remaining count.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadAlertCount"
+        default:
+          $ref: "#/components/responses/Error"
+  /badges:
+    get:
+      operationId: listBadges
+      tags:
+        - draft
+      summary: Lists the viewer's earned badges and those that can still be earned.
+      responses:
+        "200":
+          description: Every badge with the viewer's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BadgeList"
+        default:
+          $ref: "#/components/responses/Error"
+  /badges/seen:
+    post:
+      operationId: markBadgesSeen
+      tags:
+        - draft
+      summary: Records that the unlock of these awards was shown.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SeenBadges"
+      responses:
+        "204":
+          description: The awards are marked.
+        default:
+          $ref: "#/components/responses/Error"
+  /exercises:
+    get:
+      operationId: listExercises
+      tags:
+        - draft
+      summary: List the whole published exercise catalogue, ordered by pattern and chain step.
+      responses:
+        "200":
+          description: The catalogue. Malformed rows are left out.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExerciseList"
+        default:
+          $ref: "#/components/responses/Error"
+  /feed:
+    get:
+      operationId: listFeedPosts
+      tags:
+        - draft
+      summary: Lists the posts of the viewer and their friends, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of posts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostList"
+        default:
+          $ref: "#/components/responses/Error"
+  /runners/{userId}/posts:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: listRunnerPosts
+      tags:
+        - draft
+      summary: Lists the posts of one runner that the viewer may see, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of posts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostList"
+        default:
+          $ref: "#/components/responses/Error"
+  /post-drafts/{subject}/{subjectId}:
+    parameters:
+      - name: subject
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/PostSubject"
+      - name: subjectId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getPostDraft
+      tags:
+        - draft
+      summary: Returns what a post about one of the viewer's workouts or badge awards shows.
+      responses:
+        "200":
+          description: The shared content, with the post if there is one.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostDraft"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts:
+    put:
+      operationId: savePost
+      tags:
+        - draft
+      summary: Creates or changes the viewer's one post about a workout or badge award.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostInput"
+      responses:
+        "200":
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{postId}:
+    parameters:
+      - name: postId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getPost
+      tags:
+        - draft
+      summary: Returns a post that the viewer may see.
+      responses:
+        "200":
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deletePost
+      tags:
+        - draft
+      summary: Deletes one of the viewer's posts with its likes and comments.
+      responses:
+        "204":
+          description: The post is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{postId}/like:
+    parameters:
+      - name: postId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: likePost
+      tags:
+        - draft
+      summary: Likes a post.
+      responses:
+        "204":
+          description: The viewer likes the post.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: unlikePost
+      tags:
+        - draft
+      summary: Removes the viewer's like.
+      responses:
+        "204":
+          description: The viewer does not like the post.
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{postId}/comments:
+    parameters:
+      - name: postId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: listComments
+      tags:
+        - draft
+      summary: Lists the comments of a post, oldest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of comments.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CommentList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createComment
+      tags:
+        - draft
+      summary: Adds a comment. Repeating an id returns the stored comment.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CommentInput"
+      responses:
+        "200":
+          description: The comment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Comment"
+        default:
+          $ref: "#/components/responses/Error"
+  /comments/{commentId}:
+    parameters:
+      - name: commentId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: deleteComment
+      tags:
+        - draft
+      summary: Deletes a comment by the viewer or on one of the viewer's posts.
+      responses:
+        "204":
+          description: The comment is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /tests/eligibility:
+    get:
+      operationId: getTestEligibility
+      tags:
+        - draft
+      summary: Get whether the caller may take a test now, and the guided warm-up.
+      responses:
+        "200":
+          description: The eligibility.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TestEligibility"
+        default:
+          $ref: "#/components/responses/Error"
+  /tests/{testId}:
+    put:
+      operationId: uploadTest
+      tags:
+        - draft
+      summary: Measure a recorded test from its raw fixes.
+      description: Idempotent by testId. Refused with test_not_allowed without medical clearance.
+      x-max-body-bytes: 8388608
+      x-exclude-request-body: true
+      parameters:
+        - $ref: "#/components/parameters/TestId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TestUpload"
+      responses:
+        "200":
+          description: The measured test, running if valid and discarded otherwise.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FitnessTest"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: getTest
+      tags:
+        - draft
+      summary: Get one of the caller's tests.
+      parameters:
+        - $ref: "#/components/parameters/TestId"
+      responses:
+        "200":
+          description: The test.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FitnessTest"
+        default:
+          $ref: "#/components/responses/Error"
+  /tests/{testId}/save:
+    post:
+      operationId: saveTest
+      tags:
+        - draft
+      summary: Save a measured test, which creates the first plan or changes the future paces.
+      description: Idempotent. Refused with test_not_allowed, test_quota_used, test_discarded or
+        test_confirmation_required.
+      parameters:
+        - $ref: "#/components/parameters/TestId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TestSaveRequest"
+      responses:
+        "200":
+          description: The completed test.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FitnessTest"
+        default:
+          $ref: "#/components/responses/Error"
+  /tests/{testId}/discard:
+    post:
+      operationId: discardTest
+      tags:
+        - draft
+      summary: Discard a test that is not saved.
+      parameters:
+        - $ref: "#/components/parameters/TestId"
+      responses:
+        "200":
+          description: The discarded test.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FitnessTest"
+        default:
+          $ref: "#/components/responses/Error"
+  /pauses:
+    post:
+      operationId: pausePlan
+      tags:
+        - draft
+      summary: Pause the plan from today, or replace the reason and end of the current pause.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PauseRequest"
+      responses:
+        "200":
+          description: The current pause.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanPause"
+        default:
+          $ref: "#/components/responses/Error"
+  /pauses/current/end:
+    post:
+      operationId: resumePlan
+      tags:
+        - draft
+      summary: End the current pause and schedule the return from today.
+      description: A pause for symptoms is refused with medical_clearance_required unless hasSeenDoctor is true.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ResumeRequest"
+      responses:
+        "204":
+          description: The plan is not paused.
+        default:
+          $ref: "#/components/responses/Error"
+  /check-ins:
+    post:
+      operationId: saveCheckIn
+      tags:
+        - draft
+      summary: Store today's check-in and adapt the plan to it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CheckInRequest"
+      responses:
+        "200":
+          description: The advice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CheckInResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /weights:
+    get:
+      operationId: getWeightLog
+      tags:
+        - draft
+      summary: Get the weights of the last year, their trend and the weekly energy.
+      responses:
+        "200":
+          description: The log.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WeightLog"
+        default:
+          $ref: "#/components/responses/Error"
+  /weights/{date}:
+    put:
+      operationId: saveWeight
+      tags:
+        - draft
+      summary: Store the weight of a date. The latest entry becomes the profile's weight.
+      parameters:
+        - $ref: "#/components/parameters/WeightDate"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WeightRequest"
+      responses:
+        "200":
+          description: The log.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WeightLog"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteWeight
+      tags:
+        - draft
+      summary: Delete the weight of a date.
+      parameters:
+        - $ref: "#/components/parameters/WeightDate"
+      responses:
+        "200":
+          description: The log.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WeightLog"
+        default:
+          $ref: "#/components/responses/Error"
+  /runners:
+    get:
+      operationId: searchRunners
+      tags:
+        - draft
+      summary: Finds runners by the start of their display name, and minors by exact name only.
+      parameters:
+        - name: query
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 100
+      responses:
+        "200":
+          description: At most 20 matches.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RelatedRunnerList"
+        default:
+          $ref: "#/components/responses/Error"
+  /runners/{userId}:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getRunnerProfile
+      tags:
+        - draft
+      summary: Returns the parts of a profile that the viewer may see.
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RunnerProfile"
+        default:
+          $ref: "#/components/responses/Error"
+  /friends:
+    get:
+      operationId: listFriends
+      tags:
+        - draft
+      summary: Lists received requests, then sent requests, then friends, each by name.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of runners.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FriendList"
+        default:
+          $ref: "#/components/responses/Error"
+  /friends/{userId}:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    put:
+      operationId: addFriend
+      tags:
+        - draft
+      summary: Sends a friend request, or accepts the pending request from this runner.
+      responses:
+        "200":
+          description: The runner with the resulting relationship.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RelatedRunner"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeFriend
+      tags:
+        - draft
+      summary: Declines or cancels a request, or ends a friendship.
+      responses:
+        "204":
+          description: No request or friendship remains.
+        default:
+          $ref: "#/components/responses/Error"
+  /blocks:
+    get:
+      operationId: listBlocks
+      tags:
+        - draft
+      summary: Lists the runners that the viewer has blocked, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of blocks.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserBlockList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: blockRunner
+      tags:
+        - draft
+      summary: Blocks a runner and ends any friendship with them.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserBlockInput"
+      responses:
+        "204":
+          description: The runner is blocked.
+        default:
+          $ref: "#/components/responses/Error"
+  /blocks/{blockId}:
+    parameters:
+      - name: blockId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: unblockRunner
+      tags:
+        - draft
+      summary: Removes one of the viewer's blocks.
+      responses:
+        "204":
+          description: The block no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /reports:
+    post:
+      operationId: createReport
+      tags:
+        - draft
+      summary: Reports a runner, post or comment, and hides a reported post or comment from the viewer.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportInput"
+      responses:
+        "204":
+          description: The report is stored.
+        default:
+          $ref: "#/components/responses/Error"
+  /lessons:
+    get:
+      operationId: listLessons
+      tags:
+        - draft
+      summary: List every published lesson with its full text, so that one response serves offline.
+      responses:
+        "200":
+          description: The lessons in reading order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LessonList"
+        default:
+          $ref: "#/components/responses/Error"
+  /lessons/{lessonId}/completion:
+    put:
+      operationId: completeLesson
+      tags:
+        - draft
+      summary: Mark a lesson done. Only the first call awards its XP.
+      parameters:
+        - name: lessonId
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[a-z0-9-]+$
+            maxLength: 80
+      responses:
+        "200":
+          description: The completion.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LessonCompletion"
+        default:
+          $ref: "#/components/responses/Error"
+  /home:
+    get:
+      operationId: getHome
+      tags:
+        - draft
+      summary: Get the current week, the next session and the due prompts.
+      responses:
+        "200":
+          description: The state of the training.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
+        default:
+          $ref: "#/components/responses/Error"
+  /plans/current:
+    get:
+      operationId: getCurrentPlan
+      tags:
+        - draft
+      summary: Get the latest month with its sessions.
+      responses:
+        "200":
+          description: The plan. Without one the code is plan_not_found.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        default:
+          $ref: "#/components/responses/Error"
+  /plans/walking:
+    post:
+      operationId: startWalkingPlan
+      tags:
+        - draft
+      summary: Start the first month without a test. An existing plan is returned unchanged.
+      responses:
+        "200":
+          description: The plan.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        default:
+          $ref: "#/components/responses/Error"
+  /plans/repeat:
+    post:
+      operationId: repeatFirstMonth
+      tags:
+        - draft
+      summary: Start month 1 again today, at the current paces. An active plan is returned unchanged.
+      responses:
+        "200":
+          description: The plan.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        default:
+          $ref: "#/components/responses/Error"
+  /plans/{planId}:
+    get:
+      operationId: getPlan
+      tags:
+        - draft
+      summary: Get a month with its sessions.
+      parameters:
+        - $ref: "#/components/parameters/PlanId"
+      responses:
+        "200":
+          description: The plan.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        default:
+          $ref: "#/components/responses/Error"
+  /month-review:
+    get:
+      operationId: getMonthReview
+      tags:
+        - draft
+      summary: Get the review of the latest month that has ended.
+      responses:
+        "200":
+          description: The review. Without one the code is review_not_found.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonthReview"
+        default:
+          $ref: "#/components/responses/Error"
+  /month-review/seen:
+    put:
+      operationId: markMonthReviewSeen
+      tags:
+        - draft
+      summary: Remove the monthReview prompt.
+      responses:
+        "204":
+          description: The prompt is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /season-overview:
+    get:
+      operationId: getSeasonOverview
+      tags:
+        - draft
+      summary: Get the phases and weekly volumes up to race day, or for three months.
+      responses:
+        "200":
+          description: The overview. Without a plan the code is plan_not_found.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SeasonOverview"
+        default:
+          $ref: "#/components/responses/Error"
+  /ranking:
+    get:
+      operationId: getRanking
+      tags:
+        - draft
+      summary: Returns a page of a season's ranking and the viewer's own standing.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: seasonId
+          in: query
+          description: A season that the viewer took part in. Defaults to the current season.
+          schema:
+            type: string
+            format: uuid
+        - name: scope
+          in: query
+          schema:
+            $ref: "#/components/schemas/RankingScope"
+      responses:
+        "200":
+          description: The ranking.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Ranking"
+        default:
+          $ref: "#/components/responses/Error"
+  /seasons:
+    get:
+      operationId: listPastSeasons
+      tags:
+        - draft
+      summary: Lists the ended seasons in which the viewer scored, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of seasons.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PastSeasonList"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}:
+    get:
+      operationId: getSession
+      tags:
+        - draft
+      summary: Get a session with its paces, lesson and reasons.
+      parameters:
+        - $ref: "#/components/parameters/SessionId"
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/move-options:
+    get:
+      operationId: listMoveOptions
+      tags:
+        - draft
+      summary: Check the days around a planned session as destinations of a move.
+      parameters:
+        - $ref: "#/components/parameters/SessionId"
+      responses:
+        "200":
+          description: The days in date order, without the current one.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MoveOptionList"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/move:
+    post:
+      operationId: moveSession
+      tags:
+        - draft
+      summary: Move a session to a date, or swap it with the planned session of that date.
+      parameters:
+        - $ref: "#/components/parameters/SessionId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MoveRequest"
+      responses:
+        "200":
+          description: The outcome. A refused move changes nothing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MoveResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/skip:
+    put:
+      operationId: skipSession
+      tags:
+        - draft
+      summary: Skip a planned session. Its work is not rescheduled.
+      parameters:
+        - $ref: "#/components/parameters/SessionId"
+      responses:
+        "200":
+          description: The skipped session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: restoreSession
+      tags:
+        - draft
+      summary: Make a skipped session planned again.
+      parameters:
+        - $ref: "#/components/parameters/SessionId"
+      responses:
+        "200":
+          description: The planned session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /routines:
+    get:
+      operationId: listRoutines
+      tags:
+        - draft
+      summary: List the routines outside the plan, fitted to the caller's level and injuries.
+      responses:
+        "200":
+          description: The routines.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RoutineList"
+        default:
+          $ref: "#/components/responses/Error"
+  /exercises/{exerciseId}/alternatives:
+    get:
+      operationId: listExerciseAlternatives
+      tags:
+        - draft
+      summary: List the replacements for an exercise that suit the caller's injuries and equipment.
+      parameters:
+        - $ref: "#/components/parameters/ReplacedExerciseId"
+      responses:
+        "200":
+          description: The alternatives with their doses.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PrescribedExerciseList"
+        default:
+          $ref: "#/components/responses/Error"
+  /cells:
+    get:
+      operationId: getViewportCells
+      tags:
+        - draft
+      summary: Get the owned cells of a viewport, or aggregates for a wide one.
+      description: A viewport with west greater than east crosses the antimeridian.
+      parameters:
+        - name: north
+          in: query
+          required: true
+          schema:
+            type: number
+            format: double
+            minimum: -90
+            maximum: 90
+        - name: south
+          in: query
+          required: true
+          schema:
+            type: number
+            format: double
+            minimum: -90
+            maximum: 90
+        - name: east
+          in: query
+          required: true
+          schema:
+            type: number
+            format: double
+            minimum: -180
+            maximum: 180
+        - name: west
+          in: query
+          required: true
+          schema:
+            type: number
+            format: double
+            minimum: -180
+            maximum: 180
+        - name: maxCells
+          in: query
+          description: The response uses the finest resolution at which the viewport spans at most this many
+            hexagons. The default is 5000.
+          schema:
+            type: integer
+            minimum: 100
+            maximum: 5000
+      responses:
+        "200":
+          description: Cells at resolution 9, aggregates otherwise.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ViewportCells"
+        default:
+          $ref: "#/components/responses/Error"
+  /cells/{h3Index}:
+    get:
+      operationId: getCell
+      tags:
+        - draft
+      summary: Get the owner and dates of one resolution-9 cell.
+      parameters:
+        - name: h3Index
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 16
+      responses:
+        "200":
+          description: The cell.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CellDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /territory:
+    get:
+      operationId: getTerritory
+      tags:
+        - draft
+      summary: Get the caller's totals, cells by expiry day and recent losses.
+      responses:
+        "200":
+          description: The caller's territory.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Territory"
+        default:
+          $ref: "#/components/responses/Error"
+  /territory/keep-alive:
+    get:
+      operationId: getKeepAlive
+      tags:
+        - draft
+      summary: Get the best way to save at-risk cells and regain lost ones.
+      parameters:
+        - name: sessionId
+          in: query
+          description: The session that the route must fit. The default is the next run of the plan.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The suggestion.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KeepAlive"
+        default:
+          $ref: "#/components/responses/Error"
+  /workouts:
+    get:
+      operationId: listWorkouts
+      tags:
+        - draft
+      summary: List the caller's workouts, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of workouts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkoutPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /workouts/{workoutId}:
+    put:
+      operationId: uploadWorkout
+      tags:
+        - draft
+      summary: Store a finished workout and resolve its cells, points and XP.
+      description: Idempotent by workoutId. When the upload overlaps a stored workout that takes
+        precedence, the response is that workout, under its own id.
+      x-max-body-bytes: 8388608
+      x-exclude-request-body: true
+      parameters:
+        - $ref: "#/components/parameters/WorkoutId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkoutUpload"
+      responses:
+        "200":
+          description: The stored workout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workout"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: getWorkout
+      tags:
+        - draft
+      summary: Get one of the caller's workouts.
+      parameters:
+        - $ref: "#/components/parameters/WorkoutId"
+      responses:
+        "200":
+          description: The workout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workout"
+        default:
+          $ref: "#/components/responses/Error"
+  /workouts/{workoutId}/feedback:
+    put:
+      operationId: saveWorkoutFeedback
+      tags:
+        - draft
+      summary: Replace the perceived effort and pain of a workout.
+      parameters:
+        - $ref: "#/components/parameters/WorkoutId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkoutFeedback"
+      responses:
+        "200":
+          description: The updated workout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workout"
+        default:
+          $ref: "#/components/responses/Error"
+  /workouts/{workoutId}/health:
+    put:
+      operationId: attachWorkoutHealth
+      tags:
+        - draft
+      summary: Attach heart rate, steps and calories from the health store.
+      description: Each value that is present replaces the stored one; values are never summed.
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: "#/components/parameters/WorkoutId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkoutHealth"
+      responses:
+        "200":
+          description: The updated workout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workout"
+        default:
+          $ref: "#/components/responses/Error"
+  /workouts/{workoutId}/gpx:
+    get:
+      operationId: exportWorkoutGpx
+      tags:
+        - draft
+      summary: Export the recorded fixes as GPX 1.1.
+      parameters:
+        - $ref: "#/components/parameters/WorkoutId"
+      responses:
+        "200":
+          description: The GPX document.
+          content:
+            application/gpx+xml:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -30,6 +1294,48 @@ components:
         type: integer
         minimum: 1
         maximum: 100
+    TestId:
+      name: testId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    WeightDate:
+      name: date
+      in: path
+      required: true
+      schema:
+        type: string
+        format: date
+    PlanId:
+      name: planId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    SessionId:
+      name: sessionId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ReplacedExerciseId:
+      name: exerciseId
+      in: path
+      required: true
+      schema:
+        type: string
+        maxLength: 80
+    WorkoutId:
+      name: workoutId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
   responses:
     Error:
       description: The request was refused or failed.
@@ -55,3 +1361,2624 @@ components:
           description: A snake_case reason code for each rejected field, keyed by its dotted path.
           additionalProperties:
             type: string
+    Alert:
+      type: object
+      description: An invasion has no actor when the rival is anonymous to the caller.
+      required:
+        - id
+        - kind
+        - createdAt
+        - isRead
+        - h3Indexes
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - invasion
+            - cellsFaded
+            - friendRequest
+            - friendAccepted
+            - like
+            - comment
+            - seasonResult
+        createdAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+        actor:
+          $ref: "#/components/schemas/NamedRunner"
+        h3Indexes:
+          type: array
+          description: The lost cells of an invasion or cellsFaded alert, otherwise empty.
+          items:
+            type: string
+        postId:
+          type: string
+          format: uuid
+          description: For like and comment.
+        seasonMonth:
+          type: string
+          description: For seasonResult, as YYYY-MM.
+        rank:
+          type: integer
+          description: For seasonResult.
+    AlertPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Alert"
+        nextCursor:
+          type: string
+    UnreadAlertCount:
+      type: object
+      required:
+        - unreadCount
+      properties:
+        unreadCount:
+          type: integer
+          description: Counted up to 100.
+    AlertSelection:
+      type: object
+      properties:
+        alertIds:
+          type: array
+          description: When absent, every alert is selected.
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+    BadgeCategory:
+      type: string
+      enum:
+        - monthly
+        - season
+        - training
+        - territory
+        - strength
+        - learning
+    BadgeCriteria:
+      type: object
+      required:
+        - metric
+        - target
+      properties:
+        metric:
+          type: string
+          description: Name of a counter, or seasonRank.
+        target:
+          type: integer
+    BadgeAward:
+      type: object
+      required:
+        - id
+        - earnedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        earnedAt:
+          type: string
+          format: date-time
+        rank:
+          type: integer
+          description: Final rank of a season badge.
+    Badge:
+      type: object
+      description: code and month identify a badge together.
+      required:
+        - code
+        - title
+        - category
+        - criteria
+        - xp
+        - emblem
+        - hue
+      properties:
+        code:
+          type: string
+        month:
+          type: string
+          description: YYYY-MM of a monthly or season badge.
+        title:
+          type: string
+        category:
+          $ref: "#/components/schemas/BadgeCategory"
+        criteria:
+          $ref: "#/components/schemas/BadgeCriteria"
+        xp:
+          type: integer
+        emblem:
+          type: string
+          description: Name of the symbol in the centre of the artwork.
+        hue:
+          type: integer
+          description: Hue of the artwork in degrees.
+        award:
+          $ref: "#/components/schemas/BadgeAward"
+    BadgeProgress:
+      type: object
+      required:
+        - badge
+        - value
+        - isUnseen
+      properties:
+        badge:
+          $ref: "#/components/schemas/Badge"
+        value:
+          type: integer
+          description: Value of the metric, at most the target.
+        isUnseen:
+          type: boolean
+          description: The badge is earned and its unlock was not shown.
+    BadgeList:
+      type: object
+      required:
+        - month
+        - items
+      properties:
+        month:
+          type: string
+          description: The current YYYY-MM in the viewer's time zone.
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BadgeProgress"
+    SeenBadges:
+      type: object
+      required:
+        - awardIds
+      properties:
+        awardIds:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+    ExerciseList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Exercise"
+    Exercise:
+      type: object
+      required:
+        - id
+        - name
+        - pattern
+        - chainStep
+        - excludedAreas
+        - equipment
+        - dose
+        - purpose
+        - cues
+        - commonMistake
+        - figure
+      properties:
+        id:
+          type: string
+          description: A slug, such as split-squat.
+        name:
+          type: string
+        pattern:
+          $ref: "#/components/schemas/ExercisePattern"
+        chainStep:
+          type: integer
+          description: Position in the pattern, from 1. Strength patterns get harder with each step.
+        excludedAreas:
+          type: array
+          description: Injury areas that rule the exercise out.
+          items:
+            type: string
+        equipment:
+          type: array
+          description: Required equipment. Household props are not listed.
+          items:
+            type: string
+        dose:
+          $ref: "#/components/schemas/ExerciseDose"
+        purpose:
+          type: string
+          description: What the exercise does for a runner.
+        cues:
+          type: array
+          minItems: 1
+          items:
+            type: string
+        commonMistake:
+          type: string
+        figure:
+          $ref: "#/components/schemas/Figure"
+    ExercisePattern:
+      type: string
+      description: A strength movement pattern, or dynamic or static mobility.
+      enum:
+        - squat
+        - lunge
+        - hinge
+        - hamstring
+        - calf
+        - hipAbduction
+        - trunk
+        - push
+        - pull
+        - balance
+        - jump
+        - dynamic
+        - static
+    ExerciseDose:
+      type: object
+      description: The suggested dose outside a plan. Exactly one of repCount and durationSec is set.
+      required:
+        - setCount
+        - isPerSide
+      properties:
+        setCount:
+          type: integer
+        repCount:
+          type: integer
+        durationSec:
+          type: integer
+        isPerSide:
+          type: boolean
+    Figure:
+      type: object
+      required:
+        - start
+        - end
+      properties:
+        start:
+          $ref: "#/components/schemas/Pose"
+        end:
+          $ref: "#/components/schemas/Pose"
+    Pose:
+      type: object
+      description: Joint positions. An arm is shoulder, elbow and wrist; a leg is hip, knee, ankle and
+        toe. In a side view the far limbs are drawn dimmed behind the body.
+      required:
+        - view
+        - head
+        - spine
+        - nearArm
+        - farArm
+        - nearLeg
+        - farLeg
+      properties:
+        view:
+          type: string
+          enum:
+            - side
+            - front
+        head:
+          $ref: "#/components/schemas/FigurePoint"
+        spine:
+          $ref: "#/components/schemas/FigurePolyline"
+        nearArm:
+          $ref: "#/components/schemas/FigurePolyline"
+        farArm:
+          $ref: "#/components/schemas/FigurePolyline"
+        nearLeg:
+          $ref: "#/components/schemas/FigurePolyline"
+        farLeg:
+          $ref: "#/components/schemas/FigurePolyline"
+        props:
+          type: array
+          items:
+            $ref: "#/components/schemas/FigureProp"
+    FigureProp:
+      type: object
+      required:
+        - kind
+        - points
+      properties:
+        kind:
+          type: string
+          enum:
+            - wall
+            - chair
+            - step
+            - towel
+            - band
+            - weight
+            - arrow
+        points:
+          $ref: "#/components/schemas/FigurePolyline"
+    FigurePolyline:
+      type: array
+      minItems: 2
+      items:
+        $ref: "#/components/schemas/FigurePoint"
+    FigurePoint:
+      type: array
+      description: Centimetres to the right and above the floor.
+      minItems: 2
+      maxItems: 2
+      items:
+        type: integer
+    PostVisibility:
+      type: string
+      enum:
+        - friends
+        - public
+        - private
+    PostSubject:
+      type: string
+      enum:
+        - workout
+        - badge
+    SharedWorkout:
+      type: object
+      description: The part of a workout that others may see. route and cells omit both ends.
+      required:
+        - id
+        - type
+        - distanceM
+        - durationSec
+        - capturedCellCount
+        - setCount
+        - cells
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+          description: A session type, or freeRun.
+        distanceM:
+          type: integer
+        durationSec:
+          type: integer
+        capturedCellCount:
+          type: integer
+        setCount:
+          type: integer
+        route:
+          type: string
+          description: Encoded polyline.
+        cells:
+          type: array
+          items:
+            type: string
+    Post:
+      type: object
+      description: Has exactly one of workout and badge.
+      required:
+        - id
+        - author
+        - isOwn
+        - text
+        - visibility
+        - createdAt
+        - likeCount
+        - isLiked
+        - commentCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/Runner"
+        isOwn:
+          type: boolean
+        text:
+          type: string
+        visibility:
+          $ref: "#/components/schemas/PostVisibility"
+        createdAt:
+          type: string
+          format: date-time
+        likeCount:
+          type: integer
+        isLiked:
+          type: boolean
+        commentCount:
+          type: integer
+        workout:
+          $ref: "#/components/schemas/SharedWorkout"
+        badge:
+          $ref: "#/components/schemas/Badge"
+    PostList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Post"
+        nextCursor:
+          type: string
+    PostDraft:
+      type: object
+      required:
+        - allowedVisibilities
+      properties:
+        allowedVisibilities:
+          type: array
+          items:
+            $ref: "#/components/schemas/PostVisibility"
+        workout:
+          $ref: "#/components/schemas/SharedWorkout"
+        badge:
+          $ref: "#/components/schemas/Badge"
+        post:
+          $ref: "#/components/schemas/Post"
+    PostInput:
+      type: object
+      required:
+        - subject
+        - subjectId
+        - text
+      properties:
+        subject:
+          $ref: "#/components/schemas/PostSubject"
+        subjectId:
+          type: string
+          format: uuid
+          description: A workout id or a badge award id.
+        text:
+          type: string
+          maxLength: 5000
+          description: At most 280 grapheme clusters. maxLength bounds their code points.
+        visibility:
+          $ref: "#/components/schemas/PostVisibility"
+    Comment:
+      type: object
+      required:
+        - id
+        - text
+        - createdAt
+        - isOwn
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/Runner"
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        isOwn:
+          type: boolean
+    CommentList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Comment"
+        nextCursor:
+          type: string
+    CommentInput:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 5000
+          description: From 1 to 500 grapheme clusters. maxLength bounds their code points.
+    TestType:
+      type: string
+      enum:
+        - 5min
+        - 6min
+    TestEligibility:
+      type: object
+      required:
+        - isEligible
+        - hasPlan
+        - warmUp
+      properties:
+        isEligible:
+          type: boolean
+        reason:
+          type: string
+          enum:
+            - notCleared
+            - pregnant
+            - symptoms
+            - quotaUsed
+        availableOn:
+          type: string
+          format: date
+          description: Present with quotaUsed.
+        hasPlan:
+          type: boolean
+        lastTest:
+          $ref: "#/components/schemas/TestSummary"
+        openTestId:
+          type: string
+          format: uuid
+          description: The latest test, if it is neither saved nor discarded.
+        warmUp:
+          type: array
+          items:
+            $ref: "#/components/schemas/SessionBlock"
+    TestUpload:
+      type: object
+      required:
+        - type
+        - endedAt
+        - sentAt
+        - fixes
+      properties:
+        type:
+          $ref: "#/components/schemas/TestType"
+        endedAt:
+          type: string
+          format: date-time
+          description: The end by the phone's clock.
+        sentAt:
+          type: string
+          format: date-time
+          description: The phone's clock at this attempt. An offset above 2 minutes is corrected.
+        fixes:
+          $ref: "#/components/schemas/Fixes"
+        avgHr:
+          type: integer
+          minimum: 30
+          maximum: 250
+    TestSaveRequest:
+      type: object
+      properties:
+        isConfirmed:
+          type: boolean
+          description: Must be true when the test has requiresConfirmation.
+    TestSummary:
+      type: object
+      required:
+        - id
+        - takenOn
+        - masKmh
+      properties:
+        id:
+          type: string
+          format: uuid
+        takenOn:
+          type: string
+          format: date
+        masKmh:
+          type: number
+          format: double
+    TrainingZone:
+      type: object
+      required:
+        - effort
+        - minPctMas
+        - maxPctMas
+        - pace
+      properties:
+        effort:
+          $ref: "#/components/schemas/BlockEffort"
+        minPctMas:
+          type: integer
+        maxPctMas:
+          type: integer
+        pace:
+          $ref: "#/components/schemas/PaceRange"
+        previousPace:
+          $ref: "#/components/schemas/PaceRange"
+        heartRate:
+          $ref: "#/components/schemas/HeartRateRange"
+    FitnessTest:
+      type: object
+      required:
+        - id
+        - type
+        - status
+        - takenAt
+        - distanceM
+        - masKmh
+        - vo2max
+        - accurateFixPercent
+        - requiresConfirmation
+        - zones
+        - predictions
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/TestType"
+        status:
+          type: string
+          description: A test is running until it is saved (completed) or discarded.
+          enum:
+            - running
+            - completed
+            - discarded
+        invalidReason:
+          type: string
+          enum:
+            - poorGps
+            - tooSlow
+            - tooFast
+        takenAt:
+          type: string
+          format: date-time
+        distanceM:
+          type: integer
+        masKmh:
+          type: number
+          format: double
+        vo2max:
+          type: number
+          format: double
+        avgHr:
+          type: integer
+        accurateFixPercent:
+          type: integer
+          description: Share of fixes within 20 m.
+        requiresConfirmation:
+          type: boolean
+          description: The MAS is more than 15 % above that of previousTest.
+        previousTest:
+          $ref: "#/components/schemas/TestSummary"
+        zones:
+          type: array
+          description: Empty for an invalid test, as are the predictions.
+          items:
+            $ref: "#/components/schemas/TrainingZone"
+        predictions:
+          type: array
+          items:
+            $ref: "#/components/schemas/RacePrediction"
+        assessment:
+          $ref: "#/components/schemas/TargetAssessment"
+    PauseRequest:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          enum:
+            - illness
+            - injury
+            - travel
+            - other
+        endDate:
+          type: string
+          format: date
+          description: The last paused day, within 90 days. Without it the pause is open.
+    ResumeRequest:
+      type: object
+      properties:
+        hasSeenDoctor:
+          type: boolean
+    PlanPause:
+      type: object
+      required:
+        - reason
+        - startDate
+      properties:
+        reason:
+          type: string
+          enum:
+            - illness
+            - injury
+            - travel
+            - other
+            - symptoms
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+    CheckInRequest:
+      type: object
+      required:
+        - hasWarningSymptoms
+      properties:
+        energy:
+          type: string
+          enum:
+            - low
+            - okay
+            - good
+        painArea:
+          type: string
+          enum:
+            - knee
+            - calf
+            - foot
+            - hip
+            - back
+            - shin
+            - shoulder
+        isPainSharp:
+          type: boolean
+        hasWarningSymptoms:
+          type: boolean
+          description: Chest pain or fainting, which pauses the plan.
+    CheckInResult:
+      type: object
+      required:
+        - advice
+      properties:
+        advice:
+          type: string
+          enum:
+            - emergency
+            - rest
+            - painAdjusted
+            - easeOff
+            - keepGoing
+    WeightRequest:
+      type: object
+      required:
+        - weightKg
+      properties:
+        weightKg:
+          type: number
+          format: double
+          minimum: 30
+          maximum: 250
+    WeightEntry:
+      type: object
+      required:
+        - date
+        - weightKg
+        - trendKg
+      properties:
+        date:
+          type: string
+          format: date
+        weightKg:
+          type: number
+          format: double
+        trendKg:
+          type: number
+          format: double
+          description: Exponentially smoothed weight.
+    EnergyWeek:
+      type: object
+      required:
+        - startDate
+        - calories
+      properties:
+        startDate:
+          type: string
+          format: date
+          description: Monday.
+        calories:
+          type: integer
+          description: Kilocalories of the week's workouts.
+    WeightLog:
+      type: object
+      required:
+        - today
+        - entries
+        - energyWeeks
+        - allowsWeightLossWording
+      properties:
+        today:
+          type: string
+          format: date
+        entries:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/WeightEntry"
+        weeklyChangeKg:
+          type: number
+          format: double
+          description: Slope over the last 4 weeks. Absent until entries span 7 days.
+        energyWeeks:
+          type: array
+          description: The last 8 weeks, oldest first.
+          items:
+            $ref: "#/components/schemas/EnergyWeek"
+        allowsWeightLossWording:
+          type: boolean
+    Runner:
+      type: object
+      description: A named user. Where a runner is optional, its absence means an anonymous user.
+      required:
+        - id
+        - displayName
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    Relationship:
+      type: string
+      enum:
+        - self
+        - friend
+        - requestSent
+        - requestReceived
+        - none
+    RelatedRunner:
+      type: object
+      required:
+        - runner
+        - relationship
+      properties:
+        runner:
+          $ref: "#/components/schemas/Runner"
+        relationship:
+          $ref: "#/components/schemas/Relationship"
+    RelatedRunnerList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RelatedRunner"
+    FriendList:
+      type: object
+      required:
+        - items
+        - friendCount
+        - receivedRequestCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RelatedRunner"
+        nextCursor:
+          type: string
+        friendCount:
+          type: integer
+        receivedRequestCount:
+          type: integer
+    RunnerTotals:
+      type: object
+      required:
+        - distanceM
+        - workoutCount
+        - capturedCellCount
+        - xp
+      properties:
+        distanceM:
+          type: integer
+        workoutCount:
+          type: integer
+        capturedCellCount:
+          type: integer
+        xp:
+          type: integer
+    RunnerProfile:
+      type: object
+      description: Only the runner and their friends receive regionName, totals and badges.
+      required:
+        - runner
+        - relationship
+        - badges
+      properties:
+        runner:
+          $ref: "#/components/schemas/Runner"
+        relationship:
+          $ref: "#/components/schemas/Relationship"
+        regionName:
+          type: string
+        totals:
+          $ref: "#/components/schemas/RunnerTotals"
+        badges:
+          type: array
+          items:
+            $ref: "#/components/schemas/Badge"
+    UserBlockInput:
+      type: object
+      description: Exactly one property. commentId blocks the comment's author, even an anonymous one.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        commentId:
+          type: string
+          format: uuid
+    UserBlock:
+      type: object
+      required:
+        - id
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        runner:
+          $ref: "#/components/schemas/Runner"
+    UserBlockList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/UserBlock"
+        nextCursor:
+          type: string
+    ReportSubject:
+      type: string
+      enum:
+        - user
+        - post
+        - comment
+    ReportReason:
+      type: string
+      enum:
+        - spam
+        - harassment
+        - inappropriate
+        - cheating
+        - other
+    ReportInput:
+      type: object
+      required:
+        - subject
+        - subjectId
+        - reason
+      properties:
+        subject:
+          $ref: "#/components/schemas/ReportSubject"
+        subjectId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+    LessonList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Lesson"
+    Lesson:
+      type: object
+      required:
+        - id
+        - topic
+        - title
+        - summary
+        - body
+        - readingMinutes
+        - xp
+      properties:
+        id:
+          type: string
+          description: A slug, such as find-your-cadence.
+        topic:
+          type: string
+          description: A slug, such as cadence. Editors may add topics.
+        title:
+          type: string
+        summary:
+          type: string
+        body:
+          type: string
+          description: Markdown.
+        drill:
+          type: string
+          description: Markdown steps to practise the lesson.
+        diagram:
+          $ref: "#/components/schemas/LessonDiagram"
+        videoUrl:
+          type: string
+          description: An HTTPS address.
+        readingMinutes:
+          type: integer
+        xp:
+          type: integer
+        completedAt:
+          type: string
+          format: date-time
+    LessonDiagram:
+      type: object
+      required:
+        - svg
+        - description
+      properties:
+        svg:
+          type: string
+          description: An SVG document drawn for a dark background.
+        description:
+          type: string
+          description: The diagram's text alternative.
+    LessonCompletion:
+      type: object
+      required:
+        - completedAt
+        - xpEarned
+      properties:
+        completedAt:
+          type: string
+          format: date-time
+        xpEarned:
+          type: integer
+          description: Zero if the lesson was already done.
+    PlanOverview:
+      type: object
+      required:
+        - id
+        - goal
+        - level
+        - monthIndex
+        - startDate
+        - endDate
+        - status
+        - weeklyRunSec
+        - reasons
+      properties:
+        id:
+          type: string
+          format: uuid
+        goal:
+          type: string
+          enum:
+            - health
+            - fitness
+            - performance
+        level:
+          type: integer
+        monthIndex:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: The last day of the month.
+        status:
+          type: string
+          description: A plan is completed while it has ended and has no successor.
+          enum:
+            - active
+            - completed
+            - superseded
+        weeklyRunSec:
+          type: integer
+          description: The mean weekly run volume.
+        basedOnTestId:
+          type: string
+          format: uuid
+        reasons:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanReason"
+    Plan:
+      allOf:
+        - $ref: "#/components/schemas/PlanOverview"
+        - type: object
+          required:
+            - today
+            - doneCount
+            - plannedCount
+            - sessions
+          properties:
+            today:
+              type: string
+              format: date
+            doneCount:
+              type: integer
+            plannedCount:
+              type: integer
+              description: Optional sessions excluded.
+            previousPlanId:
+              type: string
+              format: uuid
+            nextPlanId:
+              type: string
+              format: uuid
+            sessions:
+              type: array
+              items:
+                $ref: "#/components/schemas/Session"
+    MonthOutline:
+      type: object
+      required:
+        - monthIndex
+        - weeklyRunSec
+        - weeks
+      properties:
+        monthIndex:
+          type: integer
+        weeklyRunSec:
+          type: integer
+        weeks:
+          type: array
+          description: The first four periods of 7 days.
+          items:
+            $ref: "#/components/schemas/OutlineWeek"
+    OutlineWeek:
+      type: object
+      required:
+        - runSec
+        - isRecoveryWeek
+        - sessionTypes
+      properties:
+        phase:
+          $ref: "#/components/schemas/TrainingPhase"
+        runSec:
+          type: integer
+        isRecoveryWeek:
+          type: boolean
+        sessionTypes:
+          type: array
+          items:
+            $ref: "#/components/schemas/SessionType"
+    HomePrompt:
+      type: object
+      required:
+        - kind
+      properties:
+        kind:
+          type: string
+          enum:
+            - monthReview
+            - screening
+            - idle
+            - firstTest
+            - retest
+            - checkIn
+            - weighIn
+        dayCount:
+          type: integer
+          description: Days since the last activity (idle) or the last test (retest).
+    HomeWeek:
+      type: object
+      required:
+        - startDate
+        - doneCount
+        - plannedCount
+        - sessions
+      properties:
+        startDate:
+          type: string
+          format: date
+          description: Monday.
+        doneCount:
+          type: integer
+        plannedCount:
+          type: integer
+          description: Optional sessions excluded.
+        sessions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Session"
+    Home:
+      type: object
+      required:
+        - today
+        - state
+        - xp
+        - streakWeeks
+        - week
+        - prompts
+      properties:
+        today:
+          type: string
+          format: date
+          description: In the caller's time zone.
+        state:
+          type: string
+          description: locked means that the month has ended and the next needs premium.
+          enum:
+            - noPlan
+            - active
+            - paused
+            - locked
+        xp:
+          type: integer
+        streakWeeks:
+          type: integer
+        masKmh:
+          type: number
+          format: double
+        plan:
+          $ref: "#/components/schemas/PlanOverview"
+        week:
+          $ref: "#/components/schemas/HomeWeek"
+        nextSession:
+          $ref: "#/components/schemas/Session"
+        pause:
+          $ref: "#/components/schemas/PlanPause"
+        lockedMonth:
+          $ref: "#/components/schemas/MonthOutline"
+        prompts:
+          type: array
+          description: Most important first.
+          items:
+            $ref: "#/components/schemas/HomePrompt"
+    MonthReview:
+      type: object
+      required:
+        - plan
+        - doneCount
+        - plannedCount
+        - completionPercent
+        - runSec
+        - distanceM
+        - longestRunSec
+        - weeks
+        - reasons
+        - nextMonth
+        - isLocked
+      properties:
+        plan:
+          $ref: "#/components/schemas/PlanOverview"
+        doneCount:
+          type: integer
+        plannedCount:
+          type: integer
+        completionPercent:
+          type: integer
+        runSec:
+          type: integer
+          description: Recorded during the month, free runs included.
+        distanceM:
+          type: integer
+        longestRunSec:
+          type: integer
+        startMasKmh:
+          type: number
+          format: double
+        endMasKmh:
+          type: number
+          format: double
+        weeks:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewWeek"
+        reasons:
+          type: array
+          description: Why the volume changes.
+          items:
+            $ref: "#/components/schemas/PlanReason"
+        nextMonth:
+          $ref: "#/components/schemas/MonthOutline"
+        isLocked:
+          type: boolean
+    ReviewWeek:
+      type: object
+      description: A period of 7 days from the month's start; the last one may be shorter.
+      required:
+        - doneCount
+        - plannedCount
+      properties:
+        doneCount:
+          type: integer
+        plannedCount:
+          type: integer
+    RaceDistance:
+      type: string
+      enum:
+        - 5k
+        - 10k
+        - 21k
+        - 42k
+    RacePrediction:
+      type: object
+      required:
+        - distance
+        - distanceM
+        - timeSec
+        - fastSec
+        - slowSec
+      properties:
+        distance:
+          $ref: "#/components/schemas/RaceDistance"
+        distanceM:
+          type: number
+          format: double
+        timeSec:
+          type: integer
+        fastSec:
+          type: integer
+        slowSec:
+          type: integer
+    TargetAssessment:
+      type: object
+      required:
+        - distance
+        - currentSec
+        - projectedSec
+        - isDateTooNear
+      properties:
+        distance:
+          $ref: "#/components/schemas/RaceDistance"
+        targetTimeSec:
+          type: integer
+        raceDate:
+          type: string
+          format: date
+        verdict:
+          type: string
+          description: Absent without a target time.
+          enum:
+            - realistic
+            - ambitious
+            - outOfReach
+        currentSec:
+          type: integer
+        projectedSec:
+          type: integer
+          description: A realistic time on race day.
+        isDateTooNear:
+          type: boolean
+        earliestRaceDate:
+          type: string
+          format: date
+    TrainingWeek:
+      type: object
+      required:
+        - startDate
+        - phase
+        - runSec
+        - longestRunSec
+        - isRecoveryWeek
+        - hasRace
+      properties:
+        startDate:
+          type: string
+          format: date
+          description: Monday.
+        phase:
+          $ref: "#/components/schemas/TrainingPhase"
+        runSec:
+          type: integer
+        longestRunSec:
+          type: integer
+        isRecoveryWeek:
+          type: boolean
+        hasRace:
+          type: boolean
+    SeasonOverview:
+      type: object
+      required:
+        - today
+        - weeks
+        - zones
+        - predictions
+      properties:
+        today:
+          type: string
+          format: date
+        masKmh:
+          type: number
+          format: double
+        weeks:
+          type: array
+          items:
+            $ref: "#/components/schemas/TrainingWeek"
+        zones:
+          type: array
+          description: Empty without a test, as are the predictions.
+          items:
+            $ref: "#/components/schemas/TrainingZone"
+        predictions:
+          type: array
+          items:
+            $ref: "#/components/schemas/RacePrediction"
+        assessment:
+          $ref: "#/components/schemas/TargetAssessment"
+    RankingScope:
+      type: string
+      description: The friends scope ranks the viewer and their friends in any region.
+      enum:
+        - region
+        - friends
+    Season:
+      type: object
+      required:
+        - id
+        - regionName
+        - month
+        - endsAt
+        - daysLeft
+      properties:
+        id:
+          type: string
+          format: uuid
+        regionName:
+          type: string
+        month:
+          type: string
+          description: YYYY-MM in the time zone of the region.
+        endsAt:
+          type: string
+          format: date-time
+        daysLeft:
+          type: integer
+          description: Calendar days left, today included. Zero once the season has ended.
+    RankingEntry:
+      type: object
+      required:
+        - rank
+        - points
+        - cellCount
+        - isViewer
+      properties:
+        rank:
+          type: integer
+        points:
+          type: integer
+        cellCount:
+          type: integer
+          description: Cells captured or retaken in the season.
+        isViewer:
+          type: boolean
+        runner:
+          $ref: "#/components/schemas/Runner"
+    RankingStanding:
+      type: object
+      description: The viewer's own row. rank is absent until the viewer has scored.
+      required:
+        - runner
+        - points
+        - cellCount
+      properties:
+        runner:
+          $ref: "#/components/schemas/Runner"
+        rank:
+          type: integer
+        points:
+          type: integer
+        cellCount:
+          type: integer
+        pointsToNextRank:
+          type: integer
+          description: Points needed to pass the runner above.
+        pointsToBadge:
+          type: integer
+          description: Points needed to enter the top 10.
+    Ranking:
+      type: object
+      required:
+        - season
+        - standing
+        - items
+      properties:
+        season:
+          $ref: "#/components/schemas/Season"
+        standing:
+          $ref: "#/components/schemas/RankingStanding"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RankingEntry"
+        nextCursor:
+          type: string
+    PastSeason:
+      type: object
+      required:
+        - id
+        - regionName
+        - month
+        - points
+      properties:
+        id:
+          type: string
+          format: uuid
+        regionName:
+          type: string
+        month:
+          type: string
+        points:
+          type: integer
+        rank:
+          type: integer
+          description: Absent until the season is frozen.
+    PastSeasonList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PastSeason"
+        nextCursor:
+          type: string
+    PlanReason:
+      type: object
+      description: A decision of the planner. The app turns the code and params into a sentence.
+      required:
+        - code
+      properties:
+        code:
+          type: string
+        params:
+          type: object
+          additionalProperties: true
+    SessionType:
+      type: string
+      enum:
+        - easy
+        - long
+        - tempo
+        - threshold
+        - intervals
+        - runWalk
+        - walk
+        - strength
+        - mobility
+        - test
+        - race
+    TrainingPhase:
+      type: string
+      enum:
+        - foundation
+        - base
+        - build
+        - peak
+        - taper
+        - recovery
+        - return
+    BlockEffort:
+      type: string
+      enum:
+        - walk
+        - easy
+        - tempo
+        - threshold
+        - intervals
+        - strides
+        - maximal
+        - race
+    PaceRange:
+      type: object
+      required:
+        - slowSecPerKm
+        - fastSecPerKm
+      properties:
+        slowSecPerKm:
+          type: number
+          format: double
+        fastSecPerKm:
+          type: number
+          format: double
+    HeartRateRange:
+      type: object
+      required:
+        - minBpm
+        - maxBpm
+      properties:
+        minBpm:
+          type: integer
+        maxBpm:
+          type: integer
+    PrescribedExercise:
+      type: object
+      description: Has either minReps and maxReps, or holdSec.
+      required:
+        - exerciseId
+        - sets
+        - restSec
+        - isPerSide
+      properties:
+        exerciseId:
+          type: string
+        sets:
+          type: integer
+        minReps:
+          type: integer
+        maxReps:
+          type: integer
+        holdSec:
+          type: integer
+        restSec:
+          type: integer
+        isPerSide:
+          type: boolean
+        lastSetAmounts:
+          type: array
+          description: Repetitions or seconds of each set when the caller last did the exercise.
+          items:
+            type: integer
+    PrescribedExerciseList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PrescribedExercise"
+    SessionBlock:
+      type: object
+      description: One step of the timeline, repeats expanded. A run without a pace goes by feel.
+      required:
+        - kind
+        - role
+        - durationSec
+      properties:
+        kind:
+          type: string
+          enum:
+            - run
+            - strength
+            - mobility
+        role:
+          type: string
+          enum:
+            - warmUp
+            - main
+            - work
+            - recovery
+            - coolDown
+        durationSec:
+          type: integer
+        effort:
+          $ref: "#/components/schemas/BlockEffort"
+        intensityPctMas:
+          type: integer
+        minPctMas:
+          type: integer
+        maxPctMas:
+          type: integer
+        pace:
+          $ref: "#/components/schemas/PaceRange"
+        heartRate:
+          $ref: "#/components/schemas/HeartRateRange"
+        repeatNumber:
+          type: integer
+          description: From 1 to repeatCount.
+        repeatCount:
+          type: integer
+        exercises:
+          type: array
+          items:
+            $ref: "#/components/schemas/PrescribedExercise"
+    SessionLesson:
+      type: object
+      required:
+        - id
+        - title
+        - readingMinutes
+        - xp
+        - isDone
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        readingMinutes:
+          type: integer
+        xp:
+          type: integer
+        isDone:
+          type: boolean
+    RaceSplit:
+      type: object
+      required:
+        - distanceM
+        - elapsedSec
+        - paceSecPerKm
+      properties:
+        distanceM:
+          type: number
+          format: double
+        elapsedSec:
+          type: integer
+        paceSecPerKm:
+          type: number
+          format: double
+    Session:
+      type: object
+      required:
+        - id
+        - planId
+        - scheduledDate
+        - type
+        - format
+        - phase
+        - status
+        - isRecoveryWeek
+        - isOptional
+        - isEditable
+        - durationSec
+        - runSec
+        - distanceM
+        - blocks
+        - reasons
+      properties:
+        id:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          format: uuid
+        scheduledDate:
+          type: string
+          format: date
+        movedFromDate:
+          type: string
+          format: date
+        type:
+          $ref: "#/components/schemas/SessionType"
+        format:
+          type: string
+          description: The structure, such as cruiseIntervals.
+        phase:
+          $ref: "#/components/schemas/TrainingPhase"
+        status:
+          type: string
+          description: A planned session whose date has passed is missed.
+          enum:
+            - planned
+            - done
+            - skipped
+            - missed
+        isRecoveryWeek:
+          type: boolean
+        isOptional:
+          type: boolean
+        isEditable:
+          type: boolean
+          description: The session is in the active plan and not done, so it can be moved or skipped.
+        runWalkStage:
+          type: integer
+        durationSec:
+          type: integer
+        runSec:
+          type: integer
+        distanceM:
+          type: integer
+          description: Estimated from the paces.
+        blocks:
+          type: array
+          items:
+            $ref: "#/components/schemas/SessionBlock"
+        reasons:
+          type: array
+          description: The purpose first, then what changed the session.
+          items:
+            $ref: "#/components/schemas/PlanReason"
+        workoutId:
+          type: string
+          format: uuid
+          description: Only in getSession.
+        lesson:
+          $ref: "#/components/schemas/SessionLesson"
+        raceSplits:
+          type: array
+          description: Only in getSession, as is lesson.
+          items:
+            $ref: "#/components/schemas/RaceSplit"
+    MoveRequest:
+      type: object
+      required:
+        - date
+      properties:
+        date:
+          type: string
+          format: date
+    MoveOption:
+      type: object
+      required:
+        - date
+        - isAllowed
+      properties:
+        date:
+          type: string
+          format: date
+        isAllowed:
+          type: boolean
+        reason:
+          $ref: "#/components/schemas/PlanReason"
+        swapSession:
+          $ref: "#/components/schemas/Session"
+    MoveOptionList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MoveOption"
+    MoveResult:
+      type: object
+      required:
+        - isMoved
+      properties:
+        isMoved:
+          type: boolean
+        reason:
+          $ref: "#/components/schemas/PlanReason"
+        betterDate:
+          type: string
+          format: date
+    Routine:
+      type: object
+      required:
+        - id
+        - type
+        - durationSec
+        - blocks
+      properties:
+        id:
+          type: string
+          enum:
+            - runnerStrength
+            - legs
+            - core
+            - warmUp
+            - stretch
+        type:
+          $ref: "#/components/schemas/SessionType"
+        durationSec:
+          type: integer
+        blocks:
+          type: array
+          items:
+            $ref: "#/components/schemas/SessionBlock"
+    RoutineList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Routine"
+    MapPosition:
+      type: object
+      required:
+        - latitude
+        - longitude
+      properties:
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+    ViewportCell:
+      type: object
+      required:
+        - h3Index
+        - ownership
+      properties:
+        h3Index:
+          type: string
+        ownership:
+          type: string
+          enum:
+            - mine
+            - rival
+        daysLeft:
+          type: integer
+          description: Own cells only. 0 means that it fades today.
+        isAtRisk:
+          type: boolean
+          description: Own cells only.
+    CellAggregate:
+      type: object
+      required:
+        - h3Index
+        - mineCount
+        - atRiskCount
+        - rivalCount
+      properties:
+        h3Index:
+          type: string
+        mineCount:
+          type: integer
+        atRiskCount:
+          type: integer
+        rivalCount:
+          type: integer
+          description: 0 in a viewport above 10000 square kilometres.
+    ViewportCells:
+      type: object
+      description: Neutral cells are absent. The result may extend beyond the viewport.
+      required:
+        - resolution
+        - cells
+        - aggregates
+      properties:
+        resolution:
+          type: integer
+        cells:
+          type: array
+          items:
+            $ref: "#/components/schemas/ViewportCell"
+        aggregates:
+          type: array
+          items:
+            $ref: "#/components/schemas/CellAggregate"
+    NamedRunner:
+      type: object
+      description: A runner whose name the caller may see.
+      required:
+        - userId
+        - displayName
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    CellDetail:
+      type: object
+      description: A rival's cell has no owner property when the rival is anonymous to the caller.
+      required:
+        - h3Index
+        - ownership
+        - isAtRisk
+        - wasMine
+      properties:
+        h3Index:
+          type: string
+        ownership:
+          type: string
+          enum:
+            - mine
+            - rival
+            - neutral
+        owner:
+          $ref: "#/components/schemas/NamedRunner"
+        capturedOn:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+        daysLeft:
+          type: integer
+          description: Calendar days until expiresOn.
+        isAtRisk:
+          type: boolean
+          description: Always false for a cell of a rival.
+        wasMine:
+          type: boolean
+          description: The caller lost this cell in the last 7 days.
+    CellExpiryDay:
+      type: object
+      description: The day on which the at-risk limit falls appears twice, split by isAtRisk.
+      required:
+        - date
+        - daysLeft
+        - firstExpiresAt
+        - isAtRisk
+        - h3Indexes
+      properties:
+        date:
+          type: string
+          format: date
+        daysLeft:
+          type: integer
+        firstExpiresAt:
+          type: string
+          format: date-time
+        isAtRisk:
+          type: boolean
+        h3Indexes:
+          type: array
+          items:
+            type: string
+    LostCell:
+      type: object
+      required:
+        - h3Index
+        - cause
+        - date
+      properties:
+        h3Index:
+          type: string
+        cause:
+          type: string
+          enum:
+            - faded
+            - invaded
+        date:
+          type: string
+          format: date
+    Territory:
+      type: object
+      required:
+        - cellCount
+        - atRiskCount
+        - areaKm2
+        - expiryDays
+        - lostCells
+      properties:
+        cellCount:
+          type: integer
+        atRiskCount:
+          type: integer
+        areaKm2:
+          type: number
+          format: double
+        center:
+          $ref: "#/components/schemas/MapPosition"
+        expiryDays:
+          type: array
+          description: Every owned cell, earliest expiry first.
+          items:
+            $ref: "#/components/schemas/CellExpiryDay"
+        lostCells:
+          type: array
+          description: Cells lost in the last 7 days and not regained, newest first.
+          items:
+            $ref: "#/components/schemas/LostCell"
+    KeepAliveTarget:
+      type: object
+      required:
+        - h3Index
+        - reason
+      properties:
+        h3Index:
+          type: string
+        reason:
+          type: string
+          enum:
+            - atRisk
+            - lost
+        daysLeft:
+          type: integer
+    KeepAliveRoute:
+      type: object
+      required:
+        - workoutId
+        - date
+        - distanceM
+        - route
+      properties:
+        workoutId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        distanceM:
+          type: integer
+        route:
+          type: string
+          description: Encoded polyline of precision 5.
+    KeepAliveSession:
+      type: object
+      required:
+        - id
+        - scheduledDate
+        - distanceM
+      properties:
+        id:
+          type: string
+          format: uuid
+        scheduledDate:
+          type: string
+          format: date
+        distanceM:
+          type: integer
+    KeepAlive:
+      type: object
+      required:
+        - kind
+        - atRiskCount
+        - lostCount
+        - targets
+      properties:
+        kind:
+          type: string
+          description: run is a past route that fits the session; walk is a past route short enough to walk;
+            nearestCells is the group of cells nearest to the last start; none means nothing to do.
+          enum:
+            - run
+            - walk
+            - nearestCells
+            - none
+        atRiskCount:
+          type: integer
+          description: All at-risk cells of the caller.
+        lostCount:
+          type: integer
+          description: All recently lost cells of the caller.
+        firstExpiresOn:
+          type: string
+          format: date
+        lastExpiresOn:
+          type: string
+          format: date
+        targets:
+          type: array
+          description: The cells that the suggestion passes.
+          items:
+            $ref: "#/components/schemas/KeepAliveTarget"
+        route:
+          $ref: "#/components/schemas/KeepAliveRoute"
+        session:
+          $ref: "#/components/schemas/KeepAliveSession"
+    Fixes:
+      type: object
+      description: Raw GPS fixes as parallel arrays of equal length, in time order.
+      required:
+        - offsetMs
+        - latitude
+        - longitude
+        - accuracyM
+      properties:
+        offsetMs:
+          type: array
+          description: Time since the start, pauses included.
+          maxItems: 100000
+          items:
+            type: integer
+            format: int64
+        latitude:
+          type: array
+          maxItems: 100000
+          items:
+            type: number
+            format: double
+            minimum: -90
+            maximum: 90
+        longitude:
+          type: array
+          maxItems: 100000
+          items:
+            type: number
+            format: double
+            minimum: -180
+            maximum: 180
+        accuracyM:
+          type: array
+          maxItems: 100000
+          items:
+            type: number
+            format: double
+    WorkoutSource:
+      type: string
+      description: Origin of the distance. A workout without running has the source none.
+      enum:
+        - gps
+        - treadmill
+        - watch
+        - none
+    WorkoutPause:
+      type: object
+      required:
+        - startOffsetMs
+        - endOffsetMs
+      properties:
+        startOffsetMs:
+          type: integer
+          format: int64
+          minimum: 0
+        endOffsetMs:
+          type: integer
+          format: int64
+          minimum: 0
+    HeartRateSeries:
+      type: object
+      description: Heart-rate samples as parallel arrays of equal length.
+      required:
+        - offsetMs
+        - bpm
+      properties:
+        offsetMs:
+          type: array
+          description: Time since the start of the workout, pauses included.
+          maxItems: 100000
+          items:
+            type: integer
+            format: int64
+        bpm:
+          type: array
+          maxItems: 100000
+          items:
+            type: integer
+    WorkoutHealth:
+      type: object
+      properties:
+        heartRate:
+          $ref: "#/components/schemas/HeartRateSeries"
+        steps:
+          type: integer
+          minimum: 0
+          maximum: 500000
+        calories:
+          type: integer
+          minimum: 0
+          maximum: 50000
+    PerformedBlock:
+      type: object
+      description: One block as performed, repeats expanded. A block never reached has equal offsets.
+      required:
+        - kind
+        - startOffsetMs
+        - endOffsetMs
+        - plannedDurationSec
+      properties:
+        kind:
+          type: string
+          enum:
+            - run
+            - strength
+            - mobility
+            - lesson
+        role:
+          type: string
+          maxLength: 40
+          description: The role of the session's block.
+        zone:
+          type: string
+          maxLength: 40
+          description: The zone of the session's block.
+        startOffsetMs:
+          type: integer
+          format: int64
+          minimum: 0
+        endOffsetMs:
+          type: integer
+          format: int64
+          minimum: 0
+        plannedDurationSec:
+          type: integer
+          minimum: 0
+          maximum: 86400
+        targetFastestPaceSecPerKm:
+          type: number
+          format: double
+          minimum: 60
+          maximum: 3600
+        targetSlowestPaceSecPerKm:
+          type: number
+          format: double
+          minimum: 60
+          maximum: 3600
+    PerformedSet:
+      type: object
+      description: One strength set or mobility hold.
+      required:
+        - exerciseId
+        - isDone
+      properties:
+        exerciseId:
+          type: string
+          minLength: 1
+          maxLength: 80
+        reps:
+          type: integer
+          minimum: 0
+          maximum: 1000
+        holdSec:
+          type: integer
+          minimum: 0
+          maximum: 3600
+        side:
+          type: string
+          enum:
+            - left
+            - right
+        isDone:
+          type: boolean
+    WorkoutUpload:
+      type: object
+      required:
+        - source
+        - endedAt
+        - elapsedMs
+        - sentAt
+      properties:
+        source:
+          $ref: "#/components/schemas/WorkoutSource"
+        sessionId:
+          type: string
+          format: uuid
+        endedAt:
+          type: string
+          format: date-time
+          description: The end by the phone's clock. The start is endedAt minus elapsedMs.
+        elapsedMs:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 86400000
+          description: Monotonic time from start to end, pauses included.
+        sentAt:
+          type: string
+          format: date-time
+          description: The phone's clock at this attempt. An offset above 2 minutes is corrected.
+        fixes:
+          $ref: "#/components/schemas/Fixes"
+        hasMockedFixes:
+          type: boolean
+        distanceM:
+          type: integer
+          minimum: 0
+          maximum: 500000
+          description: Required for the sources treadmill and watch, ignored otherwise.
+        pauses:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: "#/components/schemas/WorkoutPause"
+        blocks:
+          type: array
+          description: In time order. Fixes count only in run blocks; without blocks, throughout.
+          maxItems: 300
+          items:
+            $ref: "#/components/schemas/PerformedBlock"
+        sets:
+          type: array
+          maxItems: 300
+          items:
+            $ref: "#/components/schemas/PerformedSet"
+        health:
+          $ref: "#/components/schemas/WorkoutHealth"
+    WorkoutFeedback:
+      type: object
+      properties:
+        effort:
+          type: string
+          enum:
+            - tooEasy
+            - aboutRight
+            - tooHard
+        painArea:
+          type: string
+          enum:
+            - knee
+            - calf
+            - foot
+            - hip
+            - back
+            - shin
+            - shoulder
+        isPainSharp:
+          type: boolean
+        hasWarningSymptoms:
+          type: boolean
+          description: Chest pain or fainting, which pauses the plan.
+    WorkoutSplit:
+      type: object
+      required:
+        - distanceM
+        - durationSec
+        - paceSecPerKm
+      properties:
+        distanceM:
+          type: number
+          format: double
+        durationSec:
+          type: number
+          format: double
+        paceSecPerKm:
+          type: number
+          format: double
+    WorkoutBlock:
+      type: object
+      required:
+        - kind
+        - plannedDurationSec
+        - durationSec
+      properties:
+        kind:
+          type: string
+          enum:
+            - run
+            - strength
+            - mobility
+            - lesson
+        role:
+          type: string
+        zone:
+          type: string
+        plannedDurationSec:
+          type: integer
+        durationSec:
+          type: integer
+        distanceM:
+          type: integer
+        paceSecPerKm:
+          type: number
+          format: double
+        targetFastestPaceSecPerKm:
+          type: number
+          format: double
+        targetSlowestPaceSecPerKm:
+          type: number
+          format: double
+        verdict:
+          type: string
+          description: Present for a skipped block and for a measured block with a target.
+          enum:
+            - onTarget
+            - tooFast
+            - tooSlow
+            - skipped
+    WorkoutCell:
+      type: object
+      required:
+        - h3Index
+        - outcome
+      properties:
+        h3Index:
+          type: string
+        outcome:
+          type: string
+          description: captured was neutral, retaken was a rival's, refreshed was the caller's, saved was the
+            caller's and at risk, superseded is held by a rival's later run.
+          enum:
+            - captured
+            - retaken
+            - refreshed
+            - saved
+            - superseded
+    WorkoutCellCounts:
+      type: object
+      required:
+        - captured
+        - retaken
+        - refreshed
+        - saved
+        - superseded
+      properties:
+        captured:
+          type: integer
+        retaken:
+          type: integer
+        refreshed:
+          type: integer
+        saved:
+          type: integer
+        superseded:
+          type: integer
+    WorkoutOverview:
+      type: object
+      required:
+        - id
+        - source
+        - type
+        - status
+        - startedAt
+        - endedAt
+        - localDate
+        - durationSec
+        - runDurationSec
+        - distanceM
+        - xpEarned
+        - cellCounts
+      properties:
+        id:
+          type: string
+          format: uuid
+        source:
+          $ref: "#/components/schemas/WorkoutSource"
+        type:
+          type: string
+          description: The session's type; without a session, freeRun, strength or mobility.
+        status:
+          type: string
+          enum:
+            - finished
+            - invalid
+        sessionId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        durationSec:
+          type: integer
+          description: Pauses excluded.
+        runDurationSec:
+          type: integer
+          description: The part of durationSec in run blocks.
+        distanceM:
+          type: integer
+        paceSecPerKm:
+          type: number
+          format: double
+        avgHr:
+          type: integer
+        xpEarned:
+          type: integer
+        cellCounts:
+          $ref: "#/components/schemas/WorkoutCellCounts"
+        route:
+          type: string
+          description: Encoded polyline of precision 5.
+    WorkoutPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WorkoutOverview"
+        nextCursor:
+          type: string
+    Workout:
+      allOf:
+        - $ref: "#/components/schemas/WorkoutOverview"
+        - type: object
+          required:
+            - isCaloriesEstimated
+            - isSessionCompleted
+            - pointsEarned
+            - cells
+            - kmSplits
+            - mileSplits
+            - blocks
+            - sets
+            - feedback
+          properties:
+            invalidReason:
+              type: string
+              enum:
+                - tooFast
+            noCaptureReason:
+              type: string
+              description: Why a valid GPS workout captured nothing.
+              enum:
+                - mockedLocation
+                - uploadedTooLate
+            maxHr:
+              type: integer
+            steps:
+              type: integer
+            calories:
+              type: integer
+            isCaloriesEstimated:
+              type: boolean
+            isSessionCompleted:
+              type: boolean
+            pointsEarned:
+              type: integer
+            cells:
+              type: array
+              description: In the order of the route.
+              items:
+                $ref: "#/components/schemas/WorkoutCell"
+            kmSplits:
+              type: array
+              items:
+                $ref: "#/components/schemas/WorkoutSplit"
+            mileSplits:
+              type: array
+              items:
+                $ref: "#/components/schemas/WorkoutSplit"
+            blocks:
+              type: array
+              items:
+                $ref: "#/components/schemas/WorkoutBlock"
+            sets:
+              type: array
+              items:
+                $ref: "#/components/schemas/PerformedSet"
+            feedback:
+              $ref: "#/components/schemas/WorkoutFeedback"
