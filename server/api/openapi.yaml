@@ -104,10 +104,10 @@ paths:
       operationId: listExercises
       tags:
         - draft
-      summary: List the whole published exercise catalogue, ordered by pattern and chain step.
+      summary: List the whole exercise catalogue, ordered by pattern and chain step.
       responses:
         "200":
-          description: The catalogue. Malformed rows are left out.
+          description: The catalogue. An exercise whose stored figure is malformed has no figure.
           content:
             application/json:
               schema:
@@ -1564,7 +1564,6 @@ components:
         - purpose
         - cues
         - commonMistake
-        - figure
       properties:
         id:
           type: string
@@ -1688,6 +1687,7 @@ components:
             - wall
             - chair
             - step
+            - mat
             - towel
             - band
             - weight
@@ -1705,7 +1705,8 @@ components:
       minItems: 2
       maxItems: 2
       items:
-        type: integer
+        type: number
+        format: double
     PostVisibility:
       type: string
       enum:

@@ -3,10 +3,10 @@ paths:
     get:
       operationId: listExercises
       tags: [draft]
-      summary: List the whole published exercise catalogue, ordered by pattern and chain step.
+      summary: List the whole exercise catalogue, ordered by pattern and chain step.
       responses:
         '200':
-          description: The catalogue. Malformed rows are left out.
+          description: The catalogue. An exercise whose stored figure is malformed has no figure.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ExerciseList' }
@@ -33,7 +33,6 @@ components:
         - purpose
         - cues
         - commonMistake
-        - figure
       properties:
         id: { type: string, description: 'A slug, such as split-squat.' }
         name: { type: string }
@@ -110,7 +109,7 @@ components:
       type: object
       required: [kind, points]
       properties:
-        kind: { type: string, enum: [wall, chair, step, towel, band, weight, arrow] }
+        kind: { type: string, enum: [wall, chair, step, mat, towel, band, weight, arrow] }
         points: { $ref: '#/components/schemas/FigurePolyline' }
     FigurePolyline:
       type: array
@@ -121,4 +120,4 @@ components:
       description: Centimetres to the right and above the floor.
       minItems: 2
       maxItems: 2
-      items: { type: integer }
+      items: { type: number, format: double }
