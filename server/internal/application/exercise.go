@@ -1,0 +1,7 @@
+package application
+
+import "stridehold/server/internal/exercise"
+
+func (a *Application) wireExercise() {
+	a.Exercise = exercise.NewService(a.DB, a.Clock)
+}

@@ -1,0 +1,7 @@
+package application
+
+import "stridehold/server/internal/lesson"
+
+func (a *Application) wireLesson() {
+	a.Lesson = lesson.NewService(a.DB, a.Clock)
+}

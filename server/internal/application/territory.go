@@ -1,0 +1,7 @@
+package application
+
+import "stridehold/server/internal/territory"
+
+func (a *Application) wireTerritory() {
+	a.Territory = territory.NewService(a.DB, a.Clock)
+}

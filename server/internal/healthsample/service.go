@@ -1,0 +1,19 @@
+// Package healthsample stores the samples imported from the phone's health store.
+package healthsample
+
+import (
+	"gorm.io/gorm"
+
+	"stridehold/server/internal/clock"
+)
+
+// Service implements the healthsample operations.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}

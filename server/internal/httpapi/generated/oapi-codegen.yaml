@@ -1,0 +1,12 @@
+package: generated
+output: api.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  exclude-tags: [draft]

@@ -1,0 +1,19 @@
+// Package lesson serves technique lessons and records their completion.
+package lesson
+
+import (
+	"gorm.io/gorm"
+
+	"stridehold/server/internal/clock"
+)
+
+// Service implements the lesson operations.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}

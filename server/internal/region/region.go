@@ -1,0 +1,44 @@
+// Package region holds the provinces and states in which runners are ranked.
+package region
+
+import (
+	"errors"
+	"time"
+
+	"gorm.io/gorm"
+
+	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/clock"
+)
+
+// Region is a province or state. Its time zone and coordinates are those of its largest city.
+type Region struct {
+	ID          string
+	Name        string
+	CountryCode string
+	CountryName string
+	TimeZone    string
+	Latitude    float64
+	Longitude   float64
+}
+
+// Find returns the region with the given id.
+func Find(tx *gorm.DB, id string) (Region, error) {
+	var region Region
+	err := tx.Select("id, name, country_code, country_name, time_zone, latitude, longitude").Take(&region, "id = ?", id).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Region{}, apierror.NotFound("region")
+	}
+	return region, err
+}
+
+// GetMonthBounds returns the start and the exclusive end of the region's calendar month that
+// contains instant.
+func (r Region) GetMonthBounds(instant time.Time) (start, end time.Time, err error) {
+	location, err := clock.LoadLocation(r.TimeZone)
+	if err != nil {
+		return time.Time{}, time.Time{}, err
+	}
+	year, month, _ := instant.In(location).Date()
+	return time.Date(year, month, 1, 0, 0, 0, 0, location), time.Date(year, month+1, 1, 0, 0, 0, 0, location), nil
+}

@@ -1,0 +1,19 @@
+// Package season ranks runners by region and month.
+package season
+
+import (
+	"gorm.io/gorm"
+
+	"stridehold/server/internal/clock"
+)
+
+// Service implements the season operations.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}

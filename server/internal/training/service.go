@@ -1,0 +1,19 @@
+// Package training holds fitness tests, plans and their sessions.
+package training
+
+import (
+	"gorm.io/gorm"
+
+	"stridehold/server/internal/clock"
+)
+
+// Service implements the training operations.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}
