@@ -962,6 +962,7 @@ paths:
   /runners:
     get:
       operationId: searchRunners
+      x-rate-limit: search
       tags:
         - draft
       summary: Finds runners by the start of their display name, and minors by exact name only.
@@ -2397,14 +2398,10 @@ components:
       type: object
       required:
         - id
-        - earnedAt
       properties:
         id:
           type: string
           format: uuid
-        earnedAt:
-          type: string
-          format: date-time
         rank:
           type: integer
           description: Final rank of a season badge.
@@ -2453,6 +2450,9 @@ components:
         value:
           type: integer
           description: Value of the metric, at most the target.
+        earnedAt:
+          type: string
+          format: date-time
         isUnseen:
           type: boolean
           description: The badge is earned and its unlock was not shown.
@@ -3170,6 +3170,9 @@ components:
           format: uuid
         displayName:
           type: string
+        photoPath:
+          type: string
+          description: The photo's path under the API's address.
     Relationship:
       type: string
       enum:

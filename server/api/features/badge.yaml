@@ -37,10 +37,9 @@ components:
         target: { type: integer }
     BadgeAward:
       type: object
-      required: [id, earnedAt]
+      required: [id]
       properties:
         id: { type: string, format: uuid }
-        earnedAt: { type: string, format: date-time }
         rank: { type: integer, description: Final rank of a season badge. }
     Badge:
       type: object
@@ -62,6 +61,7 @@ components:
       properties:
         badge: { $ref: '#/components/schemas/Badge' }
         value: { type: integer, description: 'Value of the metric, at most the target.' }
+        earnedAt: { type: string, format: date-time }
         isUnseen: { type: boolean, description: The badge is earned and its unlock was not shown. }
     BadgeList:
       type: object

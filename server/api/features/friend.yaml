@@ -2,6 +2,7 @@ paths:
   /runners:
     get:
       operationId: searchRunners
+      x-rate-limit: search
       tags: [draft]
       summary: Finds runners by the start of their display name, and minors by exact name only.
       parameters:
@@ -125,6 +126,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
+        photoPath: { type: string, description: The photo's path under the API's address. }
     Relationship:
       type: string
       enum: [self, friend, requestSent, requestReceived, none]

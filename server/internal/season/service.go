@@ -1,4 +1,3 @@
-// Package season ranks runners by region and month.
 package season
 
 import (
@@ -7,7 +6,7 @@ import (
 	"stridehold/server/internal/clock"
 )
 
-// Service implements the season operations.
+// Service serves rankings and closes seasons.
 type Service struct {
 	db    *gorm.DB
 	clock clock.Clock
