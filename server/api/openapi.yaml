@@ -208,8 +208,6 @@ paths:
   /alerts:
     get:
       operationId: listAlerts
-      tags:
-        - draft
       summary: List the caller's alerts, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -231,8 +229,6 @@ paths:
   /alerts/unread-count:
     get:
       operationId: getUnreadAlertCount
-      tags:
-        - draft
       summary: Count the caller's unread alerts.
       responses:
         "200":
@@ -246,8 +242,6 @@ paths:
   /alerts/read:
     post:
       operationId: markAlertsRead
-      tags:
-        - draft
       summary: Mark alerts as read.
       requestBody:
         required: true
@@ -2222,7 +2216,7 @@ components:
         isRead:
           type: boolean
         actor:
-          $ref: "#/components/schemas/NamedRunner"
+          $ref: "#/components/schemas/Runner"
         h3Indexes:
           type: array
           description: The lost cells of an invasion or cellsFaded alert, otherwise empty.
@@ -4281,18 +4275,6 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/CellAggregate"
-    NamedRunner:
-      type: object
-      description: A runner whose name the caller may see.
-      required:
-        - userId
-        - displayName
-      properties:
-        userId:
-          type: string
-          format: uuid
-        displayName:
-          type: string
     CellDetail:
       type: object
       description: A rival's cell has no owner property when the rival is anonymous to the caller.
@@ -4311,7 +4293,7 @@ components:
             - rival
             - neutral
         owner:
-          $ref: "#/components/schemas/NamedRunner"
+          $ref: "#/components/schemas/Runner"
         capturedOn:
           type: string
           format: date
@@ -4498,7 +4480,6 @@ components:
           maxItems: 100000
           items:
             type: integer
-            format: int64
         latitude:
           type: array
           maxItems: 100000
@@ -4537,11 +4518,9 @@ components:
       properties:
         startOffsetMs:
           type: integer
-          format: int64
           minimum: 0
         endOffsetMs:
           type: integer
-          format: int64
           minimum: 0
     HeartRateSeries:
       type: object
@@ -4556,7 +4535,6 @@ components:
           maxItems: 100000
           items:
             type: integer
-            format: int64
         bpm:
           type: array
           maxItems: 100000
@@ -4601,11 +4579,9 @@ components:
           description: The zone of the session's block.
         startOffsetMs:
           type: integer
-          format: int64
           minimum: 0
         endOffsetMs:
           type: integer
-          format: int64
           minimum: 0
         plannedDurationSec:
           type: integer
@@ -4666,7 +4642,6 @@ components:
           description: The end by the phone's clock. The start is endedAt minus elapsedMs.
         elapsedMs:
           type: integer
-          format: int64
           minimum: 1
           maximum: 86400000
           description: Monotonic time from start to end, pauses included.

@@ -1,4 +1,8 @@
 -- +goose Up
+-- The length that a shared route omits at each end. It is fixed for each user, so that several
+-- posts cannot be averaged to locate a home.
+ALTER TABLE users ADD COLUMN route_trim_m integer NOT NULL DEFAULT 200 + floor(random() * 201);
+
 CREATE TABLE workouts (
     id                    uuid PRIMARY KEY,
     user_id               uuid        NOT NULL REFERENCES users (id) ON DELETE CASCADE,
@@ -75,3 +79,4 @@ CREATE INDEX workout_tracks_user_index ON workout_tracks (user_id);
 -- +goose Down
 DROP TABLE workout_tracks;
 DROP TABLE workouts;
+ALTER TABLE users DROP COLUMN route_trim_m;

@@ -2,7 +2,6 @@ paths:
   /alerts:
     get:
       operationId: listAlerts
-      tags: [draft]
       summary: List the caller's alerts, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -21,7 +20,6 @@ paths:
   /alerts/unread-count:
     get:
       operationId: getUnreadAlertCount
-      tags: [draft]
       summary: Count the caller's unread alerts.
       responses:
         '200':
@@ -33,7 +31,6 @@ paths:
   /alerts/read:
     post:
       operationId: markAlertsRead
-      tags: [draft]
       summary: Mark alerts as read.
       requestBody:
         required: true
@@ -60,7 +57,7 @@ components:
           enum: [invasion, cellsFaded, friendRequest, friendAccepted, like, comment, seasonResult]
         createdAt: { type: string, format: date-time }
         isRead: { type: boolean }
-        actor: { $ref: '#/components/schemas/NamedRunner' }
+        actor: { $ref: '#/components/schemas/Runner' }
         h3Indexes:
           type: array
           description: The lost cells of an invasion or cellsFaded alert, otherwise empty.

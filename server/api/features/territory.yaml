@@ -117,13 +117,6 @@ components:
         aggregates:
           type: array
           items: { $ref: '#/components/schemas/CellAggregate' }
-    NamedRunner:
-      type: object
-      description: A runner whose name the caller may see.
-      required: [userId, displayName]
-      properties:
-        userId: { type: string, format: uuid }
-        displayName: { type: string }
     CellDetail:
       type: object
       description: A rival's cell has no owner property when the rival is anonymous to the caller.
@@ -131,7 +124,7 @@ components:
       properties:
         h3Index: { type: string }
         ownership: { type: string, enum: [mine, rival, neutral] }
-        owner: { $ref: '#/components/schemas/NamedRunner' }
+        owner: { $ref: '#/components/schemas/Runner' }
         capturedOn: { type: string, format: date }
         expiresOn: { type: string, format: date }
         daysLeft: { type: integer, description: Calendar days until expiresOn. }

@@ -122,7 +122,7 @@ components:
           type: array
           description: Time since the start, pauses included.
           maxItems: 100000
-          items: { type: integer, format: int64 }
+          items: { type: integer }
         latitude:
           type: array
           maxItems: 100000
@@ -143,8 +143,8 @@ components:
       type: object
       required: [startOffsetMs, endOffsetMs]
       properties:
-        startOffsetMs: { type: integer, format: int64, minimum: 0 }
-        endOffsetMs: { type: integer, format: int64, minimum: 0 }
+        startOffsetMs: { type: integer, minimum: 0 }
+        endOffsetMs: { type: integer, minimum: 0 }
     HeartRateSeries:
       type: object
       description: Heart-rate samples as parallel arrays of equal length.
@@ -154,7 +154,7 @@ components:
           type: array
           description: Time since the start of the workout, pauses included.
           maxItems: 100000
-          items: { type: integer, format: int64 }
+          items: { type: integer }
         bpm:
           type: array
           maxItems: 100000
@@ -173,8 +173,8 @@ components:
         kind: { type: string, enum: [run, strength, mobility, lesson] }
         role: { type: string, maxLength: 40, description: The role of the session's block. }
         zone: { type: string, maxLength: 40, description: The zone of the session's block. }
-        startOffsetMs: { type: integer, format: int64, minimum: 0 }
-        endOffsetMs: { type: integer, format: int64, minimum: 0 }
+        startOffsetMs: { type: integer, minimum: 0 }
+        endOffsetMs: { type: integer, minimum: 0 }
         plannedDurationSec: { type: integer, minimum: 0, maximum: 86400 }
         targetFastestPaceSecPerKm: { type: number, format: double, minimum: 60, maximum: 3600 }
         targetSlowestPaceSecPerKm: { type: number, format: double, minimum: 60, maximum: 3600 }
@@ -200,7 +200,6 @@ components:
           description: The end by the phone's clock. The start is endedAt minus elapsedMs.
         elapsedMs:
           type: integer
-          format: int64
           minimum: 1
           maximum: 86400000
           description: Monotonic time from start to end, pauses included.
