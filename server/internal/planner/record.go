@@ -1,9 +1,16 @@
 package planner
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
-// HistoryDays is how far before a month's start its history must reach.
-const HistoryDays = 90
+const (
+	// HistoryDays is how far before a month's start its history must reach.
+	HistoryDays = 90
+	// longestRunWindowDays is how long a run counts as the recent longest.
+	longestRunWindowDays = 30
+)
 
 // Status is the state of a recorded session.
 type Status string
@@ -54,43 +61,53 @@ func NewRecord(session Session, status Status) Record {
 	}
 }
 
-// Pause is a break from the plan. Both dates are paused days; EndDate is zero
-// while the pause is open.
-type Pause struct {
-	StartDate time.Time
-	EndDate   time.Time
+func (r Record) isQuality() bool {
+	return r.Type.IsQuality() || r.Format == FormatLongTempo || r.Format == FormatLongFastFinish
 }
 
-// MonthInput is everything that a month depends on. To rebuild the future
-// after a retest, feedback, a pause or a profile change, generate the same
-// month again with FirstDate set.
-type MonthInput struct {
-	Runner        Runner
-	Exercises     []Exercise
-	ChainProgress ChainProgress
-
-	// AnchorDate is the start of month 1; anniversaries count from it.
-	AnchorDate   time.Time
-	StartDate    time.Time
-	MonthIndex   int // From 1.
-	WeeklyRunSec int
-	// FirstDate is the first day to schedule; zero means StartDate.
-	FirstDate time.Time
-
-	// History has the records before FirstDate, oldest first, for HistoryDays.
-	History []Record
-	Pauses  []Pause // Oldest first.
-	// RetestDueDate makes the first quality session from that date a test.
-	RetestDueDate time.Time
+func (r Record) isExertion() bool {
+	return r.RunSec > 0 || r.HasStrength
 }
 
-// Month is a generated plan.
-type Month struct {
-	MonthIndex int
-	StartDate  time.Time
-	EndDate    time.Time // The last day, before the next anniversary.
-	// WeeklyRunSec is the input's volume within the runner's current bounds.
-	WeeklyRunSec int
-	Sessions     []Session
-	Reasons      []Reason
+// selectRecords returns the records from firstDate to before endDate. The
+// records must be in date order.
+func selectRecords(records []Record, firstDate, endDate time.Time) []Record {
+	compareDate := func(record Record, date time.Time) int { return record.Date.Compare(date) }
+	start, _ := slices.BinarySearchFunc(records, firstDate, compareDate)
+	end, _ := slices.BinarySearchFunc(records, endDate, compareDate)
+	return records[start:max(start, end)]
+}
+
+// selectPrecedingRecords returns the records of the dayCount days before date.
+func selectPrecedingRecords(records []Record, date time.Time, dayCount int) []Record {
+	return selectRecords(records, addDays(date, -dayCount), date)
+}
+
+// removeSkippedRecords returns a copy without the sessions that did not happen.
+func removeSkippedRecords(records []Record) []Record {
+	return slices.DeleteFunc(slices.Clone(records), func(record Record) bool { return record.Status == StatusSkipped })
+}
+
+// findLongestRunSec ignores walks outside the volume.
+func findLongestRunSec(records []Record) int {
+	longestSec := 0
+	for _, record := range records {
+		if record.Type != TypeWalk || !record.IsOptional {
+			longestSec = max(longestSec, record.RunSec)
+		}
+	}
+	return longestSec
+}
+
+// countConsecutiveDays returns how many days in a row have exertion, starting
+// next to date and moving by step days.
+func countConsecutiveDays(records []Record, date time.Time, step int) int {
+	dayCount := 0
+	for {
+		date = addDays(date, step)
+		if !slices.ContainsFunc(selectRecords(records, date, addDays(date, 1)), Record.isExertion) {
+			return dayCount
+		}
+		dayCount++
+	}
 }

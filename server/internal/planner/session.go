@@ -96,6 +96,8 @@ type Block struct {
 	IntensityPctMas int    `json:"intensityPctMas,omitempty"`
 	MinPctMas       int    `json:"minPctMas,omitempty"`
 	MaxPctMas       int    `json:"maxPctMas,omitempty"`
+	// DistanceM is set on a race, whose DurationSec is a prediction.
+	DistanceM float64 `json:"distanceM,omitempty"`
 	// RepeatNumber counts from 1 to RepeatCount on work and recovery blocks.
 	RepeatNumber int `json:"repeatNumber,omitempty"`
 	RepeatCount  int `json:"repeatCount,omitempty"`

@@ -1,0 +1,161 @@
+package planner
+
+import (
+	"slices"
+	"time"
+)
+
+const optionalWalkMin = 30
+
+// day is the context in which one session is built.
+type day struct {
+	dayLoad
+	date         time.Time
+	weekdayIndex int
+	week         planWeek
+}
+
+// scheduleDay returns the session of date, or false for a rest day.
+func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
+	d := day{date: date, weekdayIndex: getWeekdayIndex(date), week: week}
+	isRaceDay := g.isRaceScheduled && date.Equal(g.RaceDate)
+	if !isRaceDay && !(g.layout.runs | g.layout.strength | g.optionalDays).contains(d.weekdayIndex) {
+		return Session{}, false
+	}
+	d.dayLoad = g.calculateLoad(date, week)
+	if !isRaceDay && (d.isRest || countConsecutiveDays(g.records, date, -1) >= daysPerWeek-1) {
+		return Session{}, false
+	}
+
+	painAreas := ListPainAreas(g.records, date)
+	selector := newExerciseSelector(g.Runner, g.input.Exercises, g.input.ChainProgress, painAreas)
+	var session Session
+	switch {
+	case isRaceDay:
+		session = g.buildRace()
+	case g.layout.runs.contains(d.weekdayIndex):
+		session = g.buildRun(d)
+	case g.optionalDays.contains(d.weekdayIndex) && !d.isReduced:
+		session = g.buildOptionalSession(selector)
+	}
+	if g.isStrengthDay(d) {
+		session = g.addStrength(session, d, selector)
+	}
+	if len(session.Blocks) == 0 {
+		return Session{}, false
+	}
+
+	if session.Type != TypeMobility {
+		session.Blocks = selector.addMobility(session.Blocks, countDays(g.input.AnchorDate, date), session.Type.IsHard())
+	}
+	if !isRaceDay && !session.IsOptional {
+		session.Reasons = append(session.Reasons, d.reasons...)
+	}
+	for _, area := range painAreas {
+		session.Reasons = append(session.Reasons, newReason(ReasonPainAdjusted, "area", string(area)))
+	}
+	session.Date, session.Phase, session.IsRecoveryWeek = date, d.phase, d.isRecoveryWeek
+	session.LessonTopic = selectLessonTopic(session.Type, g.records)
+	return session, true
+}
+
+// buildRun returns the day's run, which has no blocks if a reduced week drops it.
+func (g *generator) buildRun(d day) Session {
+	week := g.sizeWeek(d.weekMin, d.week.capMin, d.allowsLongRun)
+	runMin := week[d.weekdayIndex]
+	switch {
+	case runMin == 0:
+		return Session{}
+	case g.isRunWalk:
+		return g.buildRunWalk(d, runMin)
+	}
+
+	isLongRun := d.allowsLongRun && g.layout.long.contains(d.weekdayIndex)
+	isQuality := g.layout.quality.contains(d.weekdayIndex) && g.allowsQualitySession(d)
+	if !isLongRun && !isQuality {
+		return g.buildEasyRun(d, runMin)
+	}
+
+	// The layout spaces hard days, but an earlier layout or a move may not fit it.
+	followsHardDay := slices.ContainsFunc(selectPrecedingRecords(g.records, d.date, 1), func(record Record) bool {
+		return record.Type.IsHard() || record.HasStrength
+	})
+	if followsHardDay || d.week.index >= weeksPerMonth {
+		evenMin := g.sizeWeek(d.weekMin, d.week.capMin, false)[d.weekdayIndex]
+		session := g.buildEasyRun(d, min(runMin, max(evenMin, minRunMin)))
+		code := ReasonHardDaysSpaced
+		if d.week.index >= weeksPerMonth {
+			code = ReasonMonthEnd
+		}
+		session.Reasons = append(session.Reasons, Reason{Code: code})
+		return session
+	}
+
+	if isLongRun {
+		return g.buildLongRun(d, runMin, week.sum())
+	}
+	if g.isRetestDue(d) {
+		return g.buildTest(runMin)
+	}
+	if session, ok := g.buildQualityRun(d, runMin, week.sum()); ok {
+		return session
+	}
+	return g.buildEasyRun(d, runMin)
+}
+
+func (g *generator) isRetestDue(d day) bool {
+	dueDate := g.input.RetestDueDate
+	if dueDate.IsZero() || d.date.Before(dueDate) || d.isReduced {
+		return false
+	}
+	return !slices.ContainsFunc(selectRecords(g.records, dueDate, d.date), func(record Record) bool {
+		return record.Type == TypeTest && countDays(record.Date, d.date) < RetestIntervalDays
+	})
+}
+
+func (g *generator) isStrengthDay(d day) bool {
+	followsStrength := slices.ContainsFunc(selectPrecedingRecords(g.records, d.date, 1), func(record Record) bool {
+		return record.HasStrength
+	})
+	return d.allowsStrength && g.layout.strength.contains(d.weekdayIndex) && !followsStrength
+}
+
+// addStrength appends a strength block to session, which is empty on a day without a run.
+func (g *generator) addStrength(session Session, d day, selector exerciseSelector) Session {
+	variantIndex := g.layout.strength.countDaysBefore(d.weekdayIndex)
+	if g.layout.strength.countDays() == 1 {
+		variantIndex = d.week.index
+	}
+	isIntroduction := countDays(g.input.AnchorDate, d.date) < 2*daysPerWeek
+	allowsJumps := (d.phase == PhaseBuild || d.phase == PhasePeak) && !d.isReduced && !d.isRecoveryWeek
+	block, ok := selector.buildStrength(
+		selector.listSessionPatterns(variantIndex, allowsJumps),
+		isIntroduction || d.isReduced || d.isRecoveryWeek,
+	)
+	switch {
+	case !ok:
+		return session
+	case len(session.Blocks) == 0:
+		session = Session{Type: TypeStrength, Format: FormatStrength, Reasons: []Reason{{Code: ReasonStrength}}}
+	default:
+		session.Reasons = append(session.Reasons, Reason{Code: ReasonStrengthAfterRun})
+	}
+	session.Blocks = append(session.Blocks, block)
+	return session
+}
+
+// buildOptionalSession returns a brisk walk for Fitness, and otherwise mobility.
+func (g *generator) buildOptionalSession(selector exerciseSelector) Session {
+	if g.goal == GoalFitness {
+		return Session{
+			Type: TypeWalk, Format: FormatBriskWalk, IsOptional: true,
+			Blocks:  []Block{g.newWalkBlock(RoleMain, optionalWalkMin*secPerMin)},
+			Reasons: []Reason{{Code: ReasonOptionalWalk}},
+		}
+	}
+	return Session{
+		Type: TypeMobility, Format: FormatMobility, IsOptional: true,
+		Blocks:  selector.buildMobilityRoutine(),
+		Reasons: []Reason{{Code: ReasonMobility}},
+	}
+}

@@ -1,0 +1,85 @@
+package planner
+
+import "math"
+
+// Prediction is a finishing time and its range.
+type Prediction struct {
+	Distance  Distance
+	DistanceM float64
+	TimeSec   int
+	FastSec   int
+	SlowSec   int
+}
+
+// Split is a checkpoint of a race.
+type Split struct {
+	DistanceM    float64
+	ElapsedSec   int
+	PaceSecPerKm float64 // Since the previous checkpoint.
+}
+
+// PredictRaces returns the four distances, shortest first.
+func PredictRaces(masKmh float64, weeklyRunSec int) []Prediction {
+	var predictions []Prediction
+	for _, distance := range []Distance{Distance5K, Distance10K, Distance21K, Distance42K} {
+		predictions = append(predictions, predictRace(distance, masKmh, weeklyRunSec))
+	}
+	return predictions
+}
+
+func predictRace(distance Distance, masKmh float64, weeklyRunSec int) Prediction {
+	enduranceIndex := 6.0
+	switch {
+	case weeklyRunSec < 150*secPerMin:
+		enduranceIndex = 8
+	case weeklyRunSec < 300*secPerMin:
+		enduranceIndex = 7
+	}
+	distanceM := raceRules[distance].distanceM
+	return Prediction{
+		Distance:  distance,
+		DistanceM: distanceM,
+		TimeSec:   solveRaceTimeSec(distanceM, masKmh, enduranceIndex),
+		FastSec:   solveRaceTimeSec(distanceM, masKmh, enduranceIndex-1),
+		SlowSec:   solveRaceTimeSec(distanceM, masKmh, enduranceIndex+1),
+	}
+}
+
+// solveRaceTimeSec finds the time t at which the sustainable % of MAS,
+// 100 − enduranceIndex × ln(t ÷ 6 min), covers distanceM. Each iteration cuts
+// the error by a factor of 6 or more.
+func solveRaceTimeSec(distanceM, masKmh, enduranceIndex float64) int {
+	const iterationCount = 12
+	timeAtMasSec := distanceM / 1000 / masKmh * secPerHour
+	timeSec := timeAtMasSec
+	for range iterationCount {
+		timeSec = timeAtMasSec * 100 / (100 - enduranceIndex*math.Log(timeSec/testSec))
+	}
+	return roundToInt(timeSec)
+}
+
+// CalculateRaceSplits returns a checkpoint every kilometre up to 10 km, and
+// every 5 km beyond. The pace goes from 1.5 % slower than the mean to 1.5 % faster.
+func CalculateRaceSplits(distance Distance, finishSec int) []Split {
+	const paceSpread = 0.015
+	totalM := raceRules[distance].distanceM
+	stepM := 1000.0
+	if totalM > 10000 {
+		stepM = 5000
+	}
+
+	var splits []Split
+	previousM, previousSec := 0.0, 0.0
+	for previousM < totalM {
+		distanceM := min(previousM+stepM, totalM)
+		fraction := distanceM / totalM
+		elapsedSec := float64(finishSec) * fraction * (1 + paceSpread*(1-fraction))
+		splits = append(splits, Split{
+			DistanceM:    distanceM,
+			ElapsedSec:   roundToInt(elapsedSec),
+			PaceSecPerKm: (elapsedSec - previousSec) * 1000 / (distanceM - previousM),
+		})
+		previousM, previousSec = distanceM, elapsedSec
+	}
+	return splits
+}

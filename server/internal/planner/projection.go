@@ -1,0 +1,136 @@
+package planner
+
+import (
+	"iter"
+	"slices"
+	"time"
+)
+
+const (
+	maxProjectedMonths = 24
+	// openSeasonMonths is the length of the outline without a race.
+	openSeasonMonths = 3
+)
+
+// SeasonWeek summarizes a week from Monday to Sunday.
+type SeasonWeek struct {
+	StartDate      time.Time
+	Phase          Phase
+	RunSec         int // Without the race and optional sessions.
+	LongestRunSec  int
+	IsRecoveryWeek bool
+	HasRace        bool
+}
+
+// ProjectMonths returns monthCount months from input's. completionRate sets
+// each volume change; limits that depend on single sessions assume that they were run.
+func ProjectMonths(input MonthInput, monthCount int, completionRate float64) ([]Month, error) {
+	var months []Month
+	for month, err := range iterateMonths(input, monthCount, completionRate) {
+		if err != nil {
+			return nil, err
+		}
+		months = append(months, month)
+	}
+	return months, nil
+}
+
+func iterateMonths(input MonthInput, monthCount int, completionRate float64) iter.Seq2[Month, error] {
+	return func(yield func(Month, error) bool) {
+		for range monthCount {
+			month, err := GenerateMonth(input)
+			if !yield(month, err) || err != nil {
+				return
+			}
+			input = advanceMonth(input, month, completionRate)
+		}
+	}
+}
+
+// advanceMonth returns the input of the month after month, with its sessions done.
+func advanceMonth(input MonthInput, month Month, completionRate float64) MonthInput {
+	nextStartDate := addDays(month.EndDate, 1)
+	firstDate := input.StartDate
+	if input.FirstDate.After(firstDate) {
+		firstDate = input.FirstDate
+	}
+	input.History = slices.Concat(
+		selectRecords(input.History, addDays(nextStartDate, -HistoryDays), firstDate),
+		listRecords(month.Sessions, StatusDone),
+	)
+	for _, session := range month.Sessions {
+		if session.Type == TypeTest {
+			input.RetestDueDate = addDays(session.Date, RetestIntervalDays)
+		}
+	}
+	input.WeeklyRunSec = month.WeeklyRunSec
+	input.WeeklyRunSec = CalculateNextVolume(input, completionRate).WeeklyRunSec
+	input.StartDate = nextStartDate
+	input.MonthIndex++
+	return input
+}
+
+func listRecords(sessions []Session, status Status) []Record {
+	records := make([]Record, len(sessions))
+	for index, session := range sessions {
+		records[index] = NewRecord(session, status)
+	}
+	return records
+}
+
+// OutlineSeason returns the weeks from the start of input's month to race day,
+// or for three months without a race. It assumes full completion, and shows the
+// month as planned from its start.
+func OutlineSeason(input MonthInput) ([]SeasonWeek, error) {
+	input.FirstDate = time.Time{}
+	// An open pause would leave every week empty.
+	input.Pauses = slices.DeleteFunc(slices.Clone(input.Pauses), func(pause Pause) bool { return pause.EndDate.IsZero() })
+	lastDate := input.Runner.RaceDate
+	if input.Runner.ResolveDistance() == "" || lastDate.Before(input.StartDate) {
+		lastDate = CalculateAnniversary(input.StartDate, openSeasonMonths)
+		lastDate = addDays(lastDate, -1-getWeekdayIndex(lastDate))
+	}
+
+	var weeks []SeasonWeek
+	firstMonday := addDays(input.StartDate, -getWeekdayIndex(input.StartDate))
+	for month, err := range iterateMonths(input, maxProjectedMonths, 1) {
+		if err != nil {
+			return nil, err
+		}
+		for _, session := range month.Sessions {
+			if session.Date.After(lastDate) {
+				break
+			}
+			weekIndex := countDays(firstMonday, session.Date) / daysPerWeek
+			for len(weeks) <= weekIndex {
+				weeks = append(weeks, SeasonWeek{StartDate: addDays(firstMonday, len(weeks)*daysPerWeek), Phase: session.Phase})
+			}
+			weeks[weekIndex].addRecord(NewRecord(session, StatusPlanned), session)
+		}
+		if !month.EndDate.Before(lastDate) {
+			break
+		}
+	}
+
+	// The first week may begin in the previous month.
+	if len(weeks) > 0 {
+		for _, record := range removeSkippedRecords(selectRecords(input.History, firstMonday, input.StartDate)) {
+			weeks[0].addRecord(record, Session{Phase: weeks[0].Phase})
+		}
+	}
+	return weeks, nil
+}
+
+// addRecord gives the week the phase of its race, or else of its longest run.
+func (w *SeasonWeek) addRecord(record Record, session Session) {
+	switch {
+	case record.IsOptional:
+	case record.Type == TypeRace:
+		w.HasRace, w.Phase, w.IsRecoveryWeek = true, session.Phase, false
+	default:
+		w.RunSec += record.RunSec
+		if record.RunSec > w.LongestRunSec {
+			w.LongestRunSec, w.Phase, w.IsRecoveryWeek = record.RunSec, session.Phase, session.IsRecoveryWeek
+		}
+	}
+}
