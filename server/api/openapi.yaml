@@ -515,7 +515,7 @@ paths:
     get:
       operationId: listExercises
       tags:
-        - draft
+        - exercise
       summary: List the whole exercise catalogue, ordered by pattern and chain step.
       responses:
         "200":
@@ -1118,11 +1118,56 @@ paths:
           description: The report is stored.
         default:
           $ref: "#/components/responses/Error"
+  /health-samples:
+    post:
+      operationId: importHealthSamples
+      tags:
+        - healthSample
+      summary: Store a batch from the phone's health store.
+      description: Idempotent. A heart rate replaces the one stored for its instant, and a daily total
+        replaces the one stored for its date; values are never summed.
+      x-max-body-bytes: 1048576
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HealthSampleBatch"
+      responses:
+        "204":
+          description: The batch is stored.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteHealthSamples
+      tags:
+        - healthSample
+      summary: Delete all of the caller's imported samples. Workouts keep their values.
+      responses:
+        "204":
+          description: The samples are deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /health-samples/days:
+    get:
+      operationId: listHealthDays
+      tags:
+        - healthSample
+      summary: Summarize the imported samples of the last seven local dates.
+      responses:
+        "200":
+          description: The dates that have samples, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HealthDayList"
+        default:
+          $ref: "#/components/responses/Error"
   /lessons:
     get:
       operationId: listLessons
       tags:
-        - draft
+        - lesson
       summary: List every published lesson with its full text, so that one response serves offline.
       responses:
         "200":
@@ -1137,7 +1182,7 @@ paths:
     put:
       operationId: completeLesson
       tags:
-        - draft
+        - lesson
       summary: Mark a lesson done. Only the first call awards its XP.
       parameters:
         - name: lessonId
@@ -1272,6 +1317,40 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SeasonOverview"
+        default:
+          $ref: "#/components/responses/Error"
+  /progress:
+    get:
+      operationId: getProgress
+      tags:
+        - draft
+      summary: Get the caller's tests, weekly totals and personal records.
+      parameters:
+        - $ref: "#/components/parameters/ProgressWeekCount"
+      responses:
+        "200":
+          description: The progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Progress"
+        default:
+          $ref: "#/components/responses/Error"
+  /progress/insights:
+    get:
+      operationId: getProgressInsights
+      tags:
+        - draft
+      summary: Get the advanced charts. Refused with premium_required for a free runner.
+      parameters:
+        - $ref: "#/components/parameters/ProgressWeekCount"
+      responses:
+        "200":
+          description: The insights.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProgressInsights"
         default:
           $ref: "#/components/responses/Error"
   /ranking:
@@ -1728,6 +1807,15 @@ components:
       schema:
         type: string
         format: uuid
+    ProgressWeekCount:
+      name: weekCount
+      in: query
+      required: true
+      description: Number of weeks, Monday to Sunday in the caller's time zone, ending with this one.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 53
     SessionId:
       name: sessionId
       in: path
@@ -2612,6 +2700,7 @@ components:
         - farArm
         - nearLeg
         - farLeg
+        - props
       properties:
         view:
           type: string
@@ -3310,6 +3399,80 @@ components:
           format: uuid
         reason:
           $ref: "#/components/schemas/ReportReason"
+    HealthSampleBatch:
+      type: object
+      properties:
+        heartRates:
+          type: array
+          maxItems: 5000
+          items:
+            $ref: "#/components/schemas/HeartRateSample"
+        dailyTotals:
+          type: array
+          maxItems: 62
+          items:
+            $ref: "#/components/schemas/DailyHealthTotal"
+    HeartRateSample:
+      type: object
+      required:
+        - at
+        - bpm
+        - source
+      properties:
+        at:
+          type: string
+          format: date-time
+        bpm:
+          type: integer
+          minimum: 25
+          maximum: 250
+        source:
+          type: string
+          maxLength: 100
+          description: The app or device that measured it.
+    DailyHealthTotal:
+      type: object
+      description: The health store's own aggregate over all sources.
+      required:
+        - date
+      properties:
+        date:
+          type: string
+          format: date
+        steps:
+          type: integer
+          minimum: 0
+          maximum: 500000
+        calories:
+          type: integer
+          minimum: 0
+          maximum: 50000
+          description: Active kilocalories.
+    HealthDayList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HealthDay"
+    HealthDay:
+      type: object
+      required:
+        - date
+      properties:
+        date:
+          type: string
+          format: date
+        steps:
+          type: integer
+        calories:
+          type: integer
+        minHr:
+          type: integer
+        maxHr:
+          type: integer
     LessonList:
       type: object
       required:
@@ -3748,6 +3911,186 @@ components:
             $ref: "#/components/schemas/RacePrediction"
         assessment:
           $ref: "#/components/schemas/TargetAssessment"
+    Progress:
+      type: object
+      required:
+        - tests
+        - weeks
+        - records
+        - plannedDistanceM
+        - hasWeightGoal
+        - hasInsights
+      properties:
+        tests:
+          type: array
+          description: Saved tests, oldest first, starting with the last one before the range.
+          items:
+            $ref: "#/components/schemas/ProgressTest"
+        weeks:
+          type: array
+          description: Every week of the range, oldest first.
+          items:
+            $ref: "#/components/schemas/ProgressWeek"
+        records:
+          type: array
+          description: The best efforts of all time, shortest distance first.
+          items:
+            $ref: "#/components/schemas/PersonalRecord"
+        plannedDistanceM:
+          type: integer
+          description: The estimated distance of the current week's sessions.
+        hasWeightGoal:
+          type: boolean
+          description: The caller is an adult with the Fitness goal.
+        hasInsights:
+          type: boolean
+          description: The caller may get the advanced charts.
+    ProgressTest:
+      type: object
+      required:
+        - takenOn
+        - masKmh
+        - vo2max
+      properties:
+        takenOn:
+          type: string
+          format: date
+        masKmh:
+          type: number
+          format: double
+        vo2max:
+          type: number
+          format: double
+    ProgressWeek:
+      type: object
+      required:
+        - startDate
+        - distanceM
+        - durationSec
+        - workoutCount
+        - calories
+        - xpEarned
+        - totalXp
+      properties:
+        startDate:
+          type: string
+          format: date
+        distanceM:
+          type: integer
+        durationSec:
+          type: integer
+        workoutCount:
+          type: integer
+        calories:
+          type: integer
+        easyRunHr:
+          type: integer
+          description: Mean heart rate of the easy runs, weighted by their duration.
+        weightKg:
+          type: number
+          format: double
+          description: The last entry of the week.
+        xpEarned:
+          type: integer
+        totalXp:
+          type: integer
+          description: The total at the end of the week.
+    PersonalRecord:
+      type: object
+      required:
+        - distance
+        - paceSecPerKm
+        - durationSec
+        - achievedOn
+        - workoutId
+      properties:
+        distance:
+          type: string
+          enum:
+            - 1k
+            - 5k
+            - 10k
+            - 21k
+            - 42k
+        paceSecPerKm:
+          type: number
+          format: double
+        durationSec:
+          type: integer
+        achievedOn:
+          type: string
+          format: date
+        workoutId:
+          type: string
+          format: uuid
+    ProgressInsights:
+      type: object
+      required:
+        - weeks
+        - zoneDurations
+        - predictions
+      properties:
+        weeks:
+          type: array
+          description: Every week of the range, oldest first.
+          items:
+            $ref: "#/components/schemas/InsightWeek"
+        zoneDurations:
+          $ref: "#/components/schemas/ZoneDurations"
+        predictions:
+          type: array
+          description: Empty without a test.
+          items:
+            $ref: "#/components/schemas/RacePrediction"
+    InsightWeek:
+      type: object
+      required:
+        - startDate
+        - plannedRunSec
+        - runSec
+        - trainingLoad
+        - heldCellCount
+        - gainedCellCount
+        - lostCellCount
+      properties:
+        startDate:
+          type: string
+          format: date
+        plannedRunSec:
+          type: integer
+          description: Optional sessions are left out.
+        runSec:
+          type: integer
+        trainingLoad:
+          type: integer
+        heldCellCount:
+          type: integer
+          description: Cells held at the end of the week.
+        gainedCellCount:
+          type: integer
+        lostCellCount:
+          type: integer
+          description: Cells that rivals took or that decayed.
+    ZoneDurations:
+      type: object
+      description: Time in each pace zone over the range.
+      required:
+        - recoverySec
+        - easySec
+        - tempoSec
+        - thresholdSec
+        - intervalsSec
+      properties:
+        recoverySec:
+          type: integer
+        easySec:
+          type: integer
+        tempoSec:
+          type: integer
+        thresholdSec:
+          type: integer
+        intervalsSec:
+          type: integer
     RankingScope:
       type: string
       description: The friends scope ranks the viewer and their friends in any region.

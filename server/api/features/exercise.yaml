@@ -2,7 +2,7 @@ paths:
   /exercises:
     get:
       operationId: listExercises
-      tags: [draft]
+      tags: [exercise]
       summary: List the whole exercise catalogue, ordered by pattern and chain step.
       responses:
         '200':
@@ -93,7 +93,7 @@ components:
       description: >-
         Joint positions. An arm is shoulder, elbow and wrist; a leg is hip, knee, ankle and toe.
         In a side view the far limbs are drawn dimmed behind the body.
-      required: [view, head, spine, nearArm, farArm, nearLeg, farLeg]
+      required: [view, head, spine, nearArm, farArm, nearLeg, farLeg, props]
       properties:
         view: { type: string, enum: [side, front] }
         head: { $ref: '#/components/schemas/FigurePoint' }

@@ -2,7 +2,7 @@ paths:
   /lessons:
     get:
       operationId: listLessons
-      tags: [draft]
+      tags: [lesson]
       summary: List every published lesson with its full text, so that one response serves offline.
       responses:
         '200':
@@ -14,7 +14,7 @@ paths:
   /lessons/{lessonId}/completion:
     put:
       operationId: completeLesson
-      tags: [draft]
+      tags: [lesson]
       summary: Mark a lesson done. Only the first call awards its XP.
       parameters:
         - name: lessonId

@@ -3,5 +3,5 @@ package application
 import "stridehold/server/internal/exercise"
 
 func (a *Application) wireExercise() {
-	a.Exercise = exercise.NewService(a.DB, a.Clock)
+	a.Exercise = exercise.NewService(a.DB, a.Log)
 }

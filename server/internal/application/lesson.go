@@ -3,5 +3,5 @@ package application
 import "stridehold/server/internal/lesson"
 
 func (a *Application) wireLesson() {
-	a.Lesson = lesson.NewService(a.DB, a.Clock)
+	a.Lesson = lesson.NewService(a.DB, a.Clock, a.Log)
 }
