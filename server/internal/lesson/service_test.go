@@ -145,7 +145,7 @@ func TestFirstCompletionCountsTowardsABadge(t *testing.T) {
 	completeLesson(runner)
 
 	var badgeCount int64
-	require.NoError(t, server.DB.Table("user_badges").Where("user_id = ?", runner.ID).Count(&badgeCount).Error)
+	require.NoError(t, server.DB.Table("badge_awards").Where("user_id = ?", runner.ID).Count(&badgeCount).Error)
 	assert.EqualValues(t, 1, badgeCount)
 }
 
