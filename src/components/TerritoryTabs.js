@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from './SegmentedControl';
+import { TERRITORY_SCREEN_NAMES } from './useOpenScreen';
 
-const ROUTE_NAMES = ['TerritoryMap', 'Ranking', 'Badges'];
 
 /** Switches between the three screens of the Territory tab. */
 export function TerritoryTabs({ style }) {
@@ -12,7 +12,7 @@ export function TerritoryTabs({ style }) {
   return (
     <SegmentedControl
       isTabs
-      options={ROUTE_NAMES.map(name => ({ value: name, label: t(`tabs.${name}`) }))}
+      options={TERRITORY_SCREEN_NAMES.map(name => ({ value: name, label: t(`tabs.${name}`) }))}
       value={route.name}
       onChange={name => navigation.navigate(name)}
       style={style}

@@ -1,0 +1,2 @@
+/** @type {import('./index').Feature} */
+export const contentFeature = { screens: {} };
