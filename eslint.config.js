@@ -73,7 +73,7 @@ module.exports = [
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
   },
   {
-    files: ['dev/preview/**', 'dev/gallery/**', 'e2e/**', 'scripts/**'],
+    files: ['dev/preview/**', 'dev/gallery/**', 'dev/tools/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.browser },
   },
   restrictImports(['src/**'], NATIVE_ONLY_PACKAGES),

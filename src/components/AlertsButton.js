@@ -7,5 +7,7 @@ import { IconButton } from './IconButton';
 export function AlertsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={Bell} label={t('alerts')} onPress={() => navigation.navigate('Alerts')} />;
+  return (
+    <IconButton icon={Bell} label={t('alerts')} onPress={() => navigation.navigate('Alerts')} />
+  );
 }

@@ -11,9 +11,9 @@ function selectColor(name, palette) {
 
 /**
  * A runner's photo, or their initials. Decorative: the name belongs in text beside it.
- * @param {{name: string, photoUrl?: string, size?: number}} props `photoUrl` is relative to the API.
+ * @param {{name: string, photoPath?: string, size?: number}} props `photoPath` is relative to the API.
  */
-export function Avatar({ name, photoUrl, size = 44 }) {
+export function Avatar({ name, photoPath, size = 44 }) {
   const { colors } = useTheme();
   const { config } = useServices();
   const shape = { width: size, height: size, backgroundColor: selectColor(name, colors.avatars) };
@@ -24,8 +24,8 @@ export function Avatar({ name, photoUrl, size = 44 }) {
       <Text color="onBright" style={[styles.initials, initialsSize]}>
         {getInitials(name)}
       </Text>
-      {photoUrl ? (
-        <Image source={{ uri: `${config.apiUrl}${photoUrl}` }} style={StyleSheet.absoluteFill} />
+      {photoPath ? (
+        <Image source={{ uri: `${config.apiUrl}${photoPath}` }} style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

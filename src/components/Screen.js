@@ -57,7 +57,9 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
+          <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>
+            {children}
+          </View>
         )}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>

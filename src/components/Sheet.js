@@ -53,7 +53,9 @@ export function Sheet({ isVisible, title, onClose, children }) {
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+              <View
+                style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+              >
                 <View style={styles.header}>
                   <Text variant="subtitle" role="heading" style={styles.fill}>
                     {title}

@@ -29,7 +29,7 @@ export function TabHeader({ title, caption }) {
       </View>
       <AlertsButton />
       <Touchable aria-label={t('profile')} onPress={() => navigation.navigate('Profile')}>
-        <Avatar name={user.displayName} photoUrl={user.photoUrl} />
+        <Avatar name={user.displayName} photoPath={user.photoPath} />
       </Touchable>
     </View>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from './SegmentedControl';
 import { TERRITORY_SCREEN_NAMES } from './useOpenScreen';
 
-
 /** Switches between the three screens of the Territory tab. */
 export function TerritoryTabs({ style }) {
   const { t } = useTranslation();

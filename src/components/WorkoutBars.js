@@ -34,7 +34,10 @@ export function WorkoutBars({ bars, height = 52, activeIndex = bars.length, labe
     : { 'aria-hidden': true };
 
   return (
-    <View style={[styles.row, isDense && styles.denseRow, { height }, style]} {...accessibilityProps}>
+    <View
+      style={[styles.row, isDense && styles.denseRow, { height }, style]}
+      {...accessibilityProps}
+    >
       {bars.map((bar, index) => (
         <View
           key={index}

@@ -89,7 +89,14 @@ export function createHttpClient({ baseUrl, authSession, waitForDelay, hasNetwor
     }
     // A request is never repeated on behalf of another user.
     const renewedTokens = authSession.getTokens();
-    return renewedTokens?.userId === tokens.userId ? sendWithRetries(request, renewedTokens) : result;
+    if (renewedTokens?.userId !== tokens.userId) {
+      return result;
+    }
+    const repeatedResult = await sendWithRetries(request, renewedTokens);
+    if (repeatedResult.error?.status === 401 && authSession.getTokens() === renewedTokens) {
+      await authSession.clear();
+    }
+    return repeatedResult;
   }
 
   return { sendRequest };

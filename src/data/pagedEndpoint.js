@@ -18,7 +18,8 @@ export function definePagedEndpoint(build, operationId, options) {
   });
   return build.infiniteQuery({
     infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
-    query: ({ queryArg, pageParam }) => buildRequest({ ...queryArg, cursor: pageParam || undefined }),
+    query: ({ queryArg, pageParam }) =>
+      buildRequest({ ...queryArg, cursor: pageParam || undefined }),
     ...options,
   });
 }

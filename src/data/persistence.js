@@ -2,6 +2,7 @@
 import { createTransform } from 'redux-persist';
 
 const STORAGE_VERSION = 1;
+const WRITE_INTERVAL_MS = 200;
 // Android cannot read a large value back, and redux-persist's nested JSON adds about a fifth.
 const MAX_CACHE_LENGTH = 600000;
 
@@ -47,6 +48,7 @@ export function createPersistConfig(storage) {
     key: 'store',
     version: STORAGE_VERSION,
     storage,
+    throttle: WRITE_INTERVAL_MS,
     whitelist: ['api', 'preferences'],
     transforms: [createTransform(selectStoredCache, cache => cache, { whitelist: ['api'] })],
     // The default timeout would start with an empty state and then overwrite the stored one.

@@ -2,14 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 import { selectUserId } from './authSlice';
 
 const DEFAULT_PREFERENCES = {
-  isVoiceEnabled: true,
-  isVibrationEnabled: true,
   isAutoPauseEnabled: false,
   isHealthSyncEnabled: false,
-  isTrainingReminderEnabled: true,
   trainingReminderHour: 8,
-  isFadeReminderEnabled: true,
-  isAlertNotificationEnabled: true,
 };
 
 /** Settings that belong to this phone, by user id. Only changed values are stored. */

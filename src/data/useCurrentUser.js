@@ -4,7 +4,7 @@ import { createUnits } from '../format/units';
 /** Holds the cached profile around every screen that needs a signed-in user. */
 export const CurrentUserContext = createContext(null);
 
-/** @returns {import('./generated/schema').User} */
+/** @returns {import('./generated/schema').Me} */
 export function useCurrentUser() {
   return useContext(CurrentUserContext);
 }

@@ -3,7 +3,8 @@ import { CENTIMETRES_PER_INCH, createUnits } from './units';
 
 const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
-const FEET_AND_INCHES_PATTERN = /^([3-7]) ?(?:(?:'|ft|feet|foot|-| ) ?(\d{1,2})? ?(?:"|''|in|inches)?)?$/;
+const FEET_AND_INCHES_PATTERN =
+  /^([3-7]) ?(?:(?:'|ft|feet|foot|-| ) ?(\d{1,2})? ?(?:"|''|in|inches)?)?$/;
 const SYSTEM_BY_WEIGHT_UNIT = { kg: 'metric', kgs: 'metric', lb: 'imperial', lbs: 'imperial' };
 
 function normalizeText(text) {

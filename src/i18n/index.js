@@ -17,7 +17,24 @@ import territory from './en/territory.json';
 import training from './en/training.json';
 import workout from './en/workout.json';
 
-const en = { account,alerts,common,community,health,learn,onboarding,paywall,plan,progress,recording,session,settings,territory,training,workout };
+const en = {
+  account,
+  alerts,
+  common,
+  community,
+  health,
+  learn,
+  onboarding,
+  paywall,
+  plan,
+  progress,
+  recording,
+  session,
+  settings,
+  territory,
+  training,
+  workout,
+};
 
 export const NAMESPACES = Object.keys(en);
 

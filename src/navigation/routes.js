@@ -2,7 +2,6 @@
 import { TAB_NAMES, TERRITORY_SCREEN_NAMES } from '../components/useOpenScreen';
 import { FEATURES } from './features';
 
-
 /** @type {Record<string, import('./features').FeatureScreen>} */
 export const SCREENS = Object.assign({}, ...FEATURES.map(feature => feature.screens));
 

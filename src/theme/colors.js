@@ -26,7 +26,13 @@ const commonColors = {
   ink: '#14161C',
   scrim: '#05060A99',
   cells: { mine: '#5C7CFF', rival: '#FF6A55', atRisk: '#FFB52E', neutral: '#FFFFFF1F' },
-  map: { ground: '#171A22', street: '#262B36', avenue: '#353B49', park: '#17352B', water: '#14294A' },
+  map: {
+    ground: '#171A22',
+    street: '#262B36',
+    avenue: '#353B49',
+    park: '#17352B',
+    water: '#14294A',
+  },
   medals: { gold: '#FFCE5C', silver: '#C9CED8', bronze: '#F0A57E' },
   avatars: ['#CFD9FF', '#CDEBDC', '#FFDAD3', '#E1D8FA', '#FFE9BC', '#CFEDF0'],
 };

@@ -1,0 +1,2 @@
+// The page around the phone frame, with the controls of its stand-ins.
+export {};
