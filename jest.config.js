@@ -1,3 +1,6 @@
+// Date assertions do not depend on the machine's time zone.
+process.env.TZ = 'Europe/Lisbon';
+
 // These packages ship ES modules or untranspiled JSX.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -24,6 +27,6 @@ module.exports = {
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
   },
-  transform: { '^.+\\.(mjs|jsx)$': 'babel-jest' },
+  transform: { '\\.(mjs|jsx)$': 'babel-jest', '\\.yaml$': '<rootDir>/test/yamlTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };

@@ -63,3 +63,8 @@ body,
   overflow: auto;
   font: 14px/24px Inter-Regular;
 }
+
+/* React Native's views do not shrink unless asked to. */
+svg {
+  flex-shrink: 0;
+}

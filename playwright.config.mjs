@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './dev/tools/chromium.mjs';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.mjs',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180000,
+  expect: { timeout: 20000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/Lisbon',
+    reducedMotion: 'reduce',
+    actionTimeout: 30000,
+    screenshot: 'only-on-failure',
+  },
+});
