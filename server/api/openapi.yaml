@@ -457,8 +457,6 @@ paths:
   /badges:
     get:
       operationId: listBadges
-      tags:
-        - draft
       summary: Lists the viewer's earned badges and those that can still be earned.
       responses:
         "200":
@@ -472,8 +470,6 @@ paths:
   /badges/seen:
     post:
       operationId: markBadgesSeen
-      tags:
-        - draft
       summary: Records that the unlock of these awards was shown.
       requestBody:
         required: true
@@ -529,8 +525,6 @@ paths:
   /feed:
     get:
       operationId: listFeedPosts
-      tags:
-        - draft
       summary: Lists the posts of the viewer and their friends, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -554,8 +548,6 @@ paths:
           format: uuid
     get:
       operationId: listRunnerPosts
-      tags:
-        - draft
       summary: Lists the posts of one runner that the viewer may see, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -584,8 +576,6 @@ paths:
           format: uuid
     get:
       operationId: getPostDraft
-      tags:
-        - draft
       summary: Returns what a post about one of the viewer's workouts or badge awards shows.
       responses:
         "200":
@@ -599,8 +589,6 @@ paths:
   /posts:
     put:
       operationId: savePost
-      tags:
-        - draft
       summary: Creates or changes the viewer's one post about a workout or badge award.
       requestBody:
         required: true
@@ -627,8 +615,6 @@ paths:
           format: uuid
     get:
       operationId: getPost
-      tags:
-        - draft
       summary: Returns a post that the viewer may see.
       responses:
         "200":
@@ -641,8 +627,6 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: deletePost
-      tags:
-        - draft
       summary: Deletes one of the viewer's posts with its likes and comments.
       responses:
         "204":
@@ -659,8 +643,6 @@ paths:
           format: uuid
     put:
       operationId: likePost
-      tags:
-        - draft
       summary: Likes a post.
       responses:
         "204":
@@ -669,8 +651,6 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: unlikePost
-      tags:
-        - draft
       summary: Removes the viewer's like.
       responses:
         "204":
@@ -687,8 +667,6 @@ paths:
           format: uuid
     get:
       operationId: listComments
-      tags:
-        - draft
       summary: Lists the comments of a post, oldest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -704,8 +682,6 @@ paths:
           $ref: "#/components/responses/Error"
     post:
       operationId: createComment
-      tags:
-        - draft
       summary: Adds a comment. Repeating an id returns the stored comment.
       requestBody:
         required: true
@@ -732,8 +708,6 @@ paths:
           format: uuid
     delete:
       operationId: deleteComment
-      tags:
-        - draft
       summary: Deletes a comment by the viewer or on one of the viewer's posts.
       responses:
         "204":
@@ -957,8 +931,6 @@ paths:
     get:
       operationId: searchRunners
       x-rate-limit: search
-      tags:
-        - draft
       summary: Finds runners by the start of their display name, and minors by exact name only.
       parameters:
         - name: query
@@ -987,8 +959,6 @@ paths:
           format: uuid
     get:
       operationId: getRunnerProfile
-      tags:
-        - draft
       summary: Returns the parts of a profile that the viewer may see.
       responses:
         "200":
@@ -1002,8 +972,6 @@ paths:
   /friends:
     get:
       operationId: listFriends
-      tags:
-        - draft
       summary: Lists received requests, then sent requests, then friends, each by name.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -1027,8 +995,6 @@ paths:
           format: uuid
     put:
       operationId: addFriend
-      tags:
-        - draft
       summary: Sends a friend request, or accepts the pending request from this runner.
       responses:
         "200":
@@ -1041,8 +1007,6 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: removeFriend
-      tags:
-        - draft
       summary: Declines or cancels a request, or ends a friendship.
       responses:
         "204":
@@ -1052,8 +1016,6 @@ paths:
   /blocks:
     get:
       operationId: listBlocks
-      tags:
-        - draft
       summary: Lists the runners that the viewer has blocked, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -1069,8 +1031,6 @@ paths:
           $ref: "#/components/responses/Error"
     post:
       operationId: blockRunner
-      tags:
-        - draft
       summary: Blocks a runner and ends any friendship with them.
       requestBody:
         required: true
@@ -1093,8 +1053,6 @@ paths:
           format: uuid
     delete:
       operationId: unblockRunner
-      tags:
-        - draft
       summary: Removes one of the viewer's blocks.
       responses:
         "204":
@@ -1104,8 +1062,6 @@ paths:
   /reports:
     post:
       operationId: createReport
-      tags:
-        - draft
       summary: Reports a runner, post or comment, and hides a reported post or comment from the viewer.
       requestBody:
         required: true
@@ -1356,8 +1312,6 @@ paths:
   /ranking:
     get:
       operationId: getRanking
-      tags:
-        - draft
       summary: Returns a page of a season's ranking and the viewer's own standing.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -1384,8 +1338,6 @@ paths:
   /seasons:
     get:
       operationId: listPastSeasons
-      tags:
-        - draft
       summary: Lists the ended seasons in which the viewer scored, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"

@@ -2,7 +2,6 @@ paths:
   /badges:
     get:
       operationId: listBadges
-      tags: [draft]
       summary: Lists the viewer's earned badges and those that can still be earned.
       responses:
         '200':
@@ -14,7 +13,6 @@ paths:
   /badges/seen:
     post:
       operationId: markBadgesSeen
-      tags: [draft]
       summary: Records that the unlock of these awards was shown.
       requestBody:
         required: true

@@ -2,7 +2,6 @@ paths:
   /feed:
     get:
       operationId: listFeedPosts
-      tags: [draft]
       summary: Lists the posts of the viewer and their friends, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -19,7 +18,6 @@ paths:
       - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: listRunnerPosts
-      tags: [draft]
       summary: Lists the posts of one runner that the viewer may see, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -37,7 +35,6 @@ paths:
       - { name: subjectId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: getPostDraft
-      tags: [draft]
       summary: Returns what a post about one of the viewer's workouts or badge awards shows.
       responses:
         '200':
@@ -49,7 +46,6 @@ paths:
   /posts:
     put:
       operationId: savePost
-      tags: [draft]
       summary: Creates or changes the viewer's one post about a workout or badge award.
       requestBody:
         required: true
@@ -68,7 +64,6 @@ paths:
       - { name: postId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: getPost
-      tags: [draft]
       summary: Returns a post that the viewer may see.
       responses:
         '200':
@@ -79,7 +74,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deletePost
-      tags: [draft]
       summary: Deletes one of the viewer's posts with its likes and comments.
       responses:
         '204': { description: The post is deleted. }
@@ -89,14 +83,12 @@ paths:
       - { name: postId, in: path, required: true, schema: { type: string, format: uuid } }
     put:
       operationId: likePost
-      tags: [draft]
       summary: Likes a post.
       responses:
         '204': { description: The viewer likes the post. }
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: unlikePost
-      tags: [draft]
       summary: Removes the viewer's like.
       responses:
         '204': { description: The viewer does not like the post. }
@@ -106,7 +98,6 @@ paths:
       - { name: postId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: listComments
-      tags: [draft]
       summary: Lists the comments of a post, oldest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -120,7 +111,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createComment
-      tags: [draft]
       summary: Adds a comment. Repeating an id returns the stored comment.
       requestBody:
         required: true
@@ -139,7 +129,6 @@ paths:
       - { name: commentId, in: path, required: true, schema: { type: string, format: uuid } }
     delete:
       operationId: deleteComment
-      tags: [draft]
       summary: Deletes a comment by the viewer or on one of the viewer's posts.
       responses:
         '204': { description: The comment is deleted. }

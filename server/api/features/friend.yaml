@@ -3,7 +3,6 @@ paths:
     get:
       operationId: searchRunners
       x-rate-limit: search
-      tags: [draft]
       summary: Finds runners by the start of their display name, and minors by exact name only.
       parameters:
         - name: query
@@ -22,7 +21,6 @@ paths:
       - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: getRunnerProfile
-      tags: [draft]
       summary: Returns the parts of a profile that the viewer may see.
       responses:
         '200':
@@ -34,7 +32,6 @@ paths:
   /friends:
     get:
       operationId: listFriends
-      tags: [draft]
       summary: Lists received requests, then sent requests, then friends, each by name.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -51,7 +48,6 @@ paths:
       - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
     put:
       operationId: addFriend
-      tags: [draft]
       summary: Sends a friend request, or accepts the pending request from this runner.
       responses:
         '200':
@@ -62,7 +58,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeFriend
-      tags: [draft]
       summary: Declines or cancels a request, or ends a friendship.
       responses:
         '204': { description: No request or friendship remains. }
@@ -70,7 +65,6 @@ paths:
   /blocks:
     get:
       operationId: listBlocks
-      tags: [draft]
       summary: Lists the runners that the viewer has blocked, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -84,7 +78,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: blockRunner
-      tags: [draft]
       summary: Blocks a runner and ends any friendship with them.
       requestBody:
         required: true
@@ -99,7 +92,6 @@ paths:
       - { name: blockId, in: path, required: true, schema: { type: string, format: uuid } }
     delete:
       operationId: unblockRunner
-      tags: [draft]
       summary: Removes one of the viewer's blocks.
       responses:
         '204': { description: The block no longer exists. }
@@ -107,7 +99,6 @@ paths:
   /reports:
     post:
       operationId: createReport
-      tags: [draft]
       summary: Reports a runner, post or comment, and hides a reported post or comment from the viewer.
       requestBody:
         required: true

@@ -2,7 +2,6 @@ paths:
   /ranking:
     get:
       operationId: getRanking
-      tags: [draft]
       summary: Returns a page of a season's ranking and the viewer's own standing.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -24,7 +23,6 @@ paths:
   /seasons:
     get:
       operationId: listPastSeasons
-      tags: [draft]
       summary: Lists the ended seasons in which the viewer scored, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
