@@ -13,7 +13,6 @@ paths:
       operationId: getMe
       tags:
         - account
-        - draft
       summary: Get the caller's profile
       responses:
         "200":
@@ -28,7 +27,6 @@ paths:
       operationId: updateMe
       tags:
         - account
-        - draft
       summary: Change parts of the caller's profile
       description: Absent fields keep their values. Field errors include displayName taken, too_short,
         too_long or invalid; birthDate too_young or invalid; regionId not_found; goal.type
@@ -55,9 +53,9 @@ paths:
       operationId: updateAnamnesis
       tags:
         - account
-        - draft
       summary: Replace the caller's health history
-      description: A cardiac "yes" lowers a Fitness or Performance goal to Health.
+      description: A cardiac "yes" lowers a Fitness or Performance goal to Health. A new cardiac "yes" or
+        pregnancy clears an earlier hasMedicalApproval.
       requestBody:
         required: true
         content:
@@ -78,7 +76,6 @@ paths:
       operationId: uploadPhoto
       tags:
         - account
-        - draft
       summary: Replace the caller's photo
       description: Takes a JPEG or PNG of at most 10 MB and 50 megapixels, and stores a square JPEG
         without metadata. Field errors are photo required, unsupported_format or too_large.
@@ -103,7 +100,6 @@ paths:
       operationId: deletePhoto
       tags:
         - account
-        - draft
       summary: Remove the caller's photo
       responses:
         "200":
@@ -119,7 +115,6 @@ paths:
       operationId: getPhoto
       tags:
         - account
-        - draft
       summary: Get a profile photo
       description: The id is random and changes with each upload, so image views need no token.
       security: []
@@ -150,7 +145,6 @@ paths:
       operationId: exportAccount
       tags:
         - account
-        - draft
       summary: Export all of the caller's data
       responses:
         "200":
@@ -166,7 +160,6 @@ paths:
       operationId: deleteAccount
       tags:
         - account
-        - draft
       summary: Delete the caller's account
       description: A wrong password is the field error password incorrect.
       requestBody:
@@ -185,7 +178,6 @@ paths:
       operationId: searchRegions
       tags:
         - account
-        - draft
       summary: Search regions by their name, country or cities
       x-rate-limit: search
       parameters:
@@ -263,7 +255,6 @@ paths:
       operationId: signUp
       tags:
         - auth
-        - draft
       summary: Send a verification code to a new address
       description: The answer is the same whether or not the address has an account. Field errors are
         email invalid, and password too_short or too_long (over 72 bytes). Repeating the request
@@ -285,7 +276,6 @@ paths:
       operationId: verifyEmail
       tags:
         - auth
-        - draft
       summary: Confirm the address and sign in
       description: A code is valid for 15 minutes and 5 tries, and only with the password of its own
         sign-up. Fails with 400 invalid_code.
@@ -310,7 +300,6 @@ paths:
       operationId: resendVerificationCode
       tags:
         - auth
-        - draft
       summary: Replace the verification code of a sign-up
       description: Fails with 429 rate_limited and Retry-After within 60 s of the previous mail to the address.
       security: []
@@ -330,7 +319,6 @@ paths:
       operationId: logIn
       tags:
         - auth
-        - draft
       summary: Sign in
       description: Fails with 400 invalid_credentials, or 403 email_not_verified for a pending sign-up.
       security: []
@@ -395,7 +383,6 @@ paths:
       operationId: requestPasswordReset
       tags:
         - auth
-        - draft
       summary: Send a password reset code
       description: The answer is the same whether or not the address has an account. Fails with 429
         rate_limited and Retry-After within 60 s of the previous request.
@@ -416,7 +403,6 @@ paths:
       operationId: confirmPasswordReset
       tags:
         - auth
-        - draft
       summary: Set a new password and sign in
       description: Revokes every other session. Fails with 400 invalid_code.
       security: []
@@ -440,7 +426,6 @@ paths:
       operationId: changePassword
       tags:
         - auth
-        - draft
       summary: Change the password
       description: Revokes every other session. A wrong password is the field error currentPassword incorrect.
       requestBody:
@@ -487,7 +472,6 @@ paths:
       operationId: submitReceipt
       tags:
         - billing
-        - draft
       summary: Verify a store receipt and grant its subscription
       description: Serves both purchase and restore, and is safe to repeat. Fails with 400
         invalid_receipt, 409 receipt_in_use when another account holds the purchase, or 503
@@ -2224,9 +2208,9 @@ components:
           description: The caller's rows, by table name.
           additionalProperties:
             type: array
-            x-go-type: json.RawMessage
             items:
               type: object
+              additionalProperties: true
     Alert:
       type: object
       description: An invasion has no actor when the rival is anonymous to the caller.

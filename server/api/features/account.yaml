@@ -2,7 +2,7 @@ paths:
   /me:
     get:
       operationId: getMe
-      tags: [account, draft]
+      tags: [account]
       summary: Get the caller's profile
       responses:
         '200':
@@ -13,7 +13,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: updateMe
-      tags: [account, draft]
+      tags: [account]
       summary: Change parts of the caller's profile
       description: >-
         Absent fields keep their values. Field errors include displayName taken, too_short,
@@ -36,10 +36,11 @@ paths:
   /me/anamnesis:
     put:
       operationId: updateAnamnesis
-      tags: [account, draft]
+      tags: [account]
       summary: Replace the caller's health history
       description: >-
-        A cardiac "yes" lowers a Fitness or Performance goal to Health.
+        A cardiac "yes" lowers a Fitness or Performance goal to Health. A new cardiac "yes" or
+        pregnancy clears an earlier hasMedicalApproval.
       requestBody:
         required: true
         content:
@@ -55,7 +56,7 @@ paths:
   /me/photo:
     put:
       operationId: uploadPhoto
-      tags: [account, draft]
+      tags: [account]
       summary: Replace the caller's photo
       description: >-
         Takes a JPEG or PNG of at most 10 MB and 50 megapixels, and stores a square JPEG without
@@ -76,7 +77,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deletePhoto
-      tags: [account, draft]
+      tags: [account]
       summary: Remove the caller's photo
       responses:
         '200':
@@ -88,7 +89,7 @@ paths:
   /photos/{photoId}:
     get:
       operationId: getPhoto
-      tags: [account, draft]
+      tags: [account]
       summary: Get a profile photo
       description: >-
         The id is random and changes with each upload, so image views need no token.
@@ -107,7 +108,7 @@ paths:
   /me/export:
     get:
       operationId: exportAccount
-      tags: [account, draft]
+      tags: [account]
       summary: Export all of the caller's data
       responses:
         '200':
@@ -119,7 +120,7 @@ paths:
   /me/deletion:
     post:
       operationId: deleteAccount
-      tags: [account, draft]
+      tags: [account]
       summary: Delete the caller's account
       description: >-
         A wrong password is the field error password incorrect.
@@ -134,7 +135,7 @@ paths:
   /regions:
     get:
       operationId: searchRegions
-      tags: [account, draft]
+      tags: [account]
       summary: Search regions by their name, country or cities
       x-rate-limit: search
       parameters:
@@ -365,5 +366,4 @@ components:
           description: The caller's rows, by table name.
           additionalProperties:
             type: array
-            x-go-type: json.RawMessage
-            items: { type: object }
+            items: { type: object, additionalProperties: true }

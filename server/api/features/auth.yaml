@@ -2,7 +2,7 @@ paths:
   /auth/signup:
     post:
       operationId: signUp
-      tags: [auth, draft]
+      tags: [auth]
       summary: Send a verification code to a new address
       description: >-
         The answer is the same whether or not the address has an account. Field errors are email
@@ -20,7 +20,7 @@ paths:
   /auth/verify:
     post:
       operationId: verifyEmail
-      tags: [auth, draft]
+      tags: [auth]
       summary: Confirm the address and sign in
       description: >-
         A code is valid for 15 minutes and 5 tries, and only with the password of its own sign-up.
@@ -41,7 +41,7 @@ paths:
   /auth/resend:
     post:
       operationId: resendVerificationCode
-      tags: [auth, draft]
+      tags: [auth]
       summary: Replace the verification code of a sign-up
       description: >-
         Fails with 429 rate_limited and Retry-After within 60 s of the previous mail to the
@@ -58,7 +58,7 @@ paths:
   /auth/login:
     post:
       operationId: logIn
-      tags: [auth, draft]
+      tags: [auth]
       summary: Sign in
       description: >-
         Fails with 400 invalid_credentials, or 403 email_not_verified for a pending sign-up.
@@ -112,7 +112,7 @@ paths:
   /auth/password-reset:
     post:
       operationId: requestPasswordReset
-      tags: [auth, draft]
+      tags: [auth]
       summary: Send a password reset code
       description: >-
         The answer is the same whether or not the address has an account. Fails with 429
@@ -129,7 +129,7 @@ paths:
   /auth/password-reset/confirm:
     post:
       operationId: confirmPasswordReset
-      tags: [auth, draft]
+      tags: [auth]
       summary: Set a new password and sign in
       description: >-
         Revokes every other session. Fails with 400 invalid_code.
@@ -149,7 +149,7 @@ paths:
   /me/password:
     put:
       operationId: changePassword
-      tags: [auth, draft]
+      tags: [auth]
       summary: Change the password
       description: >-
         Revokes every other session. A wrong password is the field error currentPassword

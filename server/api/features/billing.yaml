@@ -2,7 +2,7 @@ paths:
   /billing/receipts:
     post:
       operationId: submitReceipt
-      tags: [billing, draft]
+      tags: [billing]
       summary: Verify a store receipt and grant its subscription
       description: >-
         Serves both purchase and restore, and is safe to repeat. Fails with 400 invalid_receipt,

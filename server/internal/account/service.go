@@ -1,12 +1,15 @@
 package account
 
 import (
+	"crypto/rand"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/mail"
 	"stridehold/server/internal/ratelimit"
 )
 
@@ -35,10 +38,18 @@ type Service struct {
 	db      *gorm.DB
 	clock   clock.Clock
 	limiter *ratelimit.Limiter
+	outbox  *mail.Outbox
 	config  Config
+
+	decoyPasswordHash string
+	// photoDecoders bounds memory: decoding the largest photo takes several hundred megabytes.
+	photoDecoders *semaphore.Weighted
 }
 
 // NewService returns a service without hooks.
-func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, config Config) *Service {
-	return &Service{db: db, clock: clock, limiter: limiter, config: config}
+func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outbox *mail.Outbox, config Config) (*Service, error) {
+	service := &Service{db: db, clock: clock, limiter: limiter, outbox: outbox, config: config, photoDecoders: semaphore.NewWeighted(1)}
+	var err error
+	service.decoyPasswordHash, err = service.hashPassword("password", rand.Text())
+	return service, err
 }

@@ -28,11 +28,11 @@ const (
 
 // Settings are the app preferences that follow the user across devices.
 type Settings struct {
-	HasVoiceCues         bool `json:"hasVoiceCues"`
-	HasTrainingReminders bool `json:"hasTrainingReminders"`
-	HasInvasionAlerts    bool `json:"hasInvasionAlerts"`
 	HasDecayReminders    bool `json:"hasDecayReminders"`
+	HasInvasionAlerts    bool `json:"hasInvasionAlerts"`
 	HasSocialAlerts      bool `json:"hasSocialAlerts"`
+	HasTrainingReminders bool `json:"hasTrainingReminders"`
+	HasVoiceCues         bool `json:"hasVoiceCues"`
 }
 
 // User is a verified account. Profile fields are zero (NULL in the table) until onboarding sets
@@ -162,6 +162,20 @@ func (u User) IsMinor(now time.Time) bool {
 // IsPremium reports whether the user's subscription is active.
 func (u User) IsPremium(now time.Time) bool {
 	return u.Premium == PremiumLifetime || (u.PremiumExpiresAt != nil && now.Before(*u.PremiumExpiresAt))
+}
+
+// Entitlement is the subscription that is active now. ExpiresAt is nil for none and lifetime.
+type Entitlement struct {
+	Premium   Premium
+	ExpiresAt *time.Time
+}
+
+// GetEntitlement returns the user's subscription, or none once it has expired.
+func (u User) GetEntitlement(now time.Time) Entitlement {
+	if !u.IsPremium(now) {
+		return Entitlement{Premium: PremiumNone}
+	}
+	return Entitlement{Premium: u.Premium, ExpiresAt: u.PremiumExpiresAt}
 }
 
 // GetSeasonRegionID returns the region in which the user is ranked at instant. A change of region

@@ -14,6 +14,7 @@ import (
 	"stridehold/server/internal/account"
 	"stridehold/server/internal/account/accounttest"
 	"stridehold/server/internal/application"
+	"stridehold/server/internal/billing"
 	"stridehold/server/internal/clock"
 	"stridehold/server/internal/clock/clocktest"
 	"stridehold/server/internal/database/databasetest"
@@ -40,10 +41,13 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	testDatabase := databasetest.New(t)
 	testClock := clocktest.New(StartTime)
 	applicationOptions := application.Options{
-		DB:          testDatabase.DB,
-		DatabaseURL: testDatabase.URL,
-		Clock:       testClock,
-		Log:         databasetest.NewLogger(t),
+		DB:              testDatabase.DB,
+		DatabaseURL:     testDatabase.URL,
+		Clock:           testClock,
+		Log:             databasetest.NewLogger(t),
+		MailSender:      &Inbox{},
+		ReceiptVerifier: billing.UnavailableVerifier{},
+		SupportEmail:    "support@example.com",
 		AccountConfig: account.Config{
 			TokenSecret: []byte("token secret of the test server"),
 			TokenClock:  clock.System{},

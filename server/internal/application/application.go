@@ -12,9 +12,11 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/account"
+	"stridehold/server/internal/billing"
 	"stridehold/server/internal/clock"
 	"stridehold/server/internal/httpapi"
 	"stridehold/server/internal/jobs"
+	"stridehold/server/internal/mail"
 	"stridehold/server/internal/ratelimit"
 )
 
@@ -26,7 +28,12 @@ type Options struct {
 	Clock       clock.Clock
 	Log         *slog.Logger
 
+	MailSender      mail.Sender
+	ReceiptVerifier billing.ReceiptVerifier
+
 	AccountConfig account.Config
+	// SupportEmail is the contact address on the privacy, terms and deletion pages.
+	SupportEmail string
 	// RateLimitMultiplier scales every rate limit; production uses 1.
 	RateLimitMultiplier int
 	TrustedProxies      []string
@@ -42,6 +49,7 @@ type Application struct {
 	Router  *gin.Engine
 	Jobs    *jobs.Scheduler
 	Metrics *prometheus.Registry
+	Outbox  *mail.Outbox
 
 	limiter *ratelimit.Limiter
 	workers []func(ctx context.Context)
@@ -56,10 +64,14 @@ func New(options Options) (*Application, error) {
 		limiter: ratelimit.NewLimiter(options.DB, options.Clock, options.RateLimitMultiplier),
 	}
 	a.Jobs.Register(jobs.Job{Name: "delete_expired_rate_limits", Schedule: "*/10 * * * *", Run: a.limiter.DeleteExpired})
-	a.wireAccount()
+	if err := a.wireAccount(); err != nil {
+		return nil, err
+	}
 
 	var err error
 	a.Router, err = httpapi.NewRouter(&a.Handlers, httpapi.RouterOptions{
+		DB:             a.DB,
+		SupportEmail:   a.SupportEmail,
 		Log:            a.Log,
 		Metrics:        a.Metrics,
 		Limiter:        a.limiter,

@@ -3,5 +3,5 @@ package application
 import "stridehold/server/internal/billing"
 
 func (a *Application) wireBilling() {
-	a.Billing = billing.NewService(a.DB, a.Clock)
+	a.Billing = billing.NewService(a.DB, a.Clock, a.ReceiptVerifier)
 }

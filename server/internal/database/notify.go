@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -53,5 +54,32 @@ func receiveNotifications(ctx context.Context, url string, handle func(channel, 
 			return err
 		}
 		handle(notification.Channel, notification.Payload)
+	}
+}
+
+// Poll calls process at once, after each notification on channel and at least every interval, until
+// ctx ends. Calls never overlap, and a failure is logged.
+func Poll(ctx context.Context, url string, log *slog.Logger, channel string, interval time.Duration, process func(context.Context) error) {
+	notified := make(chan struct{}, 1)
+	signal := func(_, _ string) {
+		select {
+		case notified <- struct{}{}:
+		default:
+		}
+	}
+	var listener sync.WaitGroup
+	defer listener.Wait()
+	listener.Go(func() { Listen(ctx, url, log, signal, channel) })
+
+	for {
+		if err := process(ctx); err != nil && ctx.Err() == nil {
+			log.Error("polling failed", "channel", channel, "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-notified:
+		case <-time.After(interval):
+		}
 	}
 }

@@ -22,10 +22,7 @@ const statusClientClosedRequest = 499
 // AbortWithError answers with err in the API's error shape. An unexpected error is logged and
 // answered with a 5xx that reveals nothing about it.
 func AbortWithError(c *gin.Context, err error) {
-	apiError := toAPIError(err)
-	if _, isExpected := errors.AsType[*apierror.Error](err); !isExpected && apiError.Status >= http.StatusInternalServerError {
-		_ = c.Error(err)
-	}
+	apiError := recordError(c, err)
 	if c.Writer.Written() {
 		c.Abort()
 		return
@@ -38,6 +35,15 @@ func AbortWithError(c *gin.Context, err error) {
 		body.Fields = &apiError.Fields
 	}
 	c.AbortWithStatusJSON(apiError.Status, body)
+}
+
+// recordError returns what the client is told about err, and keeps an unexpected err for the log.
+func recordError(c *gin.Context, err error) *apierror.Error {
+	apiError := toAPIError(err)
+	if _, isExpected := errors.AsType[*apierror.Error](err); !isExpected && apiError.Status >= http.StatusInternalServerError {
+		_ = c.Error(err)
+	}
+	return apiError
 }
 
 func toAPIError(err error) *apierror.Error {

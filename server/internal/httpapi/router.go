@@ -11,6 +11,7 @@ import (
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/prometheus/client_golang/prometheus"
+	"gorm.io/gorm"
 
 	"stridehold/server/api"
 	"stridehold/server/internal/apierror"
@@ -30,11 +31,13 @@ func init() {
 
 // RouterOptions are the router's dependencies besides the handlers.
 type RouterOptions struct {
+	DB      *gorm.DB
 	Log     *slog.Logger
 	Metrics prometheus.Registerer
 	Limiter *ratelimit.Limiter
 	// TrustedProxies lists the CIDRs whose X-Forwarded-For header is believed.
 	TrustedProxies []string
+	SupportEmail   string
 }
 
 // NewRouter serves every operation of the contract through handlers. Routes that are added to the
@@ -67,6 +70,8 @@ func NewRouter(handlers *Handlers, options RouterOptions) (*gin.Engine, error) {
 	generated.RegisterHandlersWithOptions(contractRoutes, strictHandler, generated.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithDecodingError(c, err) },
 	})
+	registerHealthRoutes(router, options.DB)
+	pages{accounts: handlers.Account, limiter: options.Limiter, supportEmail: options.SupportEmail}.registerRoutes(router)
 	return router, nil
 }
 

@@ -20,6 +20,8 @@ type Rule struct {
 	Name   string
 	Limit  int
 	Window time.Duration
+	// IsUnscaled exempts a rule that users see, such as a cooldown, from the limiter's multiplier.
+	IsUnscaled bool
 }
 
 // Limiter enforces rules.
@@ -52,7 +54,11 @@ func (l *Limiter) Check(ctx context.Context, rule Rule, subject string) error {
 	if err != nil {
 		return err
 	}
-	if limit := rule.Limit * l.multiplier; requestCount > limit {
+	limit := rule.Limit
+	if !rule.IsUnscaled {
+		limit *= l.multiplier
+	}
+	if requestCount > limit {
 		return &apierror.Error{
 			Status:     http.StatusTooManyRequests,
 			Code:       "rate_limited",

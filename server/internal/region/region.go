@@ -3,12 +3,19 @@ package region
 
 import (
 	"errors"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/usertext"
+)
+
+const (
+	columns          = "id, name, country_code, country_name, time_zone, latitude, longitude"
+	maxSearchResults = 20
 )
 
 // Region is a province or state. Its time zone and coordinates are those of its largest city.
@@ -25,11 +32,32 @@ type Region struct {
 // Find returns the region with the given id.
 func Find(tx *gorm.DB, id string) (Region, error) {
 	var region Region
-	err := tx.Select("id, name, country_code, country_name, time_zone, latitude, longitude").Take(&region, "id = ?", id).Error
+	err := tx.Select(columns).Take(&region, "id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Region{}, apierror.NotFound("region")
 	}
 	return region, err
+}
+
+// Search returns the regions whose own, country or city names contain every word of query, ignoring
+// case and diacritics. Matches at the start of a name come first, then the most populous.
+func Search(tx *gorm.DB, query string) ([]Region, error) {
+	words := strings.Fields(strings.ReplaceAll(usertext.EscapeLike(usertext.FoldDiacritics(query)), ",", " "))
+	if len(words) == 0 {
+		return nil, nil
+	}
+	patterns := make([]string, len(words))
+	for index, word := range words {
+		patterns[index] = "%" + word + "%"
+	}
+	var regions []Region
+	err := tx.Raw(`
+		SELECT `+columns+` FROM regions
+		WHERE search_text LIKE ALL ($1::text[])
+		ORDER BY ', ' || search_text LIKE $2 DESC, population DESC
+		LIMIT $3`,
+		patterns, "%, "+strings.Join(words, " ")+"%", maxSearchResults).Scan(&regions).Error
+	return regions, err
 }
 
 // GetMonthBounds returns the start and the exclusive end of the region's calendar month that

@@ -19,6 +19,7 @@ import (
 
 	"stridehold/server/internal/database"
 	"stridehold/server/migrations"
+	"stridehold/server/migrations/seed"
 )
 
 const (
@@ -70,7 +71,12 @@ func (cleanupAlways) Failed() bool { return false }
 type migrator struct{}
 
 func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
+	schemaHash, err := common.HashDirs(migrations.Files, "*.sql", ".")
+	if err != nil {
+		return "", err
+	}
+	seedHash, err := common.HashDirs(seed.Files, "*/*.yaml", ".")
+	return schemaHash + seedHash, err
 }
 
 func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {

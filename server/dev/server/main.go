@@ -1,0 +1,112 @@
+// Command server runs the API for development and end-to-end tests, on loopback only. It hands the
+// application an adjustable clock, a fake store and a local inbox, and adds control routes.
+package main
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"strconv"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
+
+	"stridehold/server/dev/demo"
+	"stridehold/server/dev/devdb"
+	"stridehold/server/internal/account"
+	"stridehold/server/internal/application"
+	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
+	"stridehold/server/internal/mail"
+)
+
+const (
+	loopbackHost        = "127.0.0.1"
+	maxConnections      = 10
+	rateLimitMultiplier = 10_000
+)
+
+type settings struct {
+	DatabaseURL    string     `env:"DATABASE_URL"`
+	APIPort        int        `env:"API_PORT" envDefault:"8080"`
+	SMTPPort       int        `env:"SMTP_PORT" envDefault:"1025"`
+	PreviewOrigins []string   `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:5173,http://127.0.0.1:5173"`
+	SeedsDemo      bool       `env:"SEED_DEMO" envDefault:"true"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "API server:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context) (err error) {
+	settings, err := env.ParseAs[settings]()
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", net.JoinHostPort(loopbackHost, strconv.Itoa(settings.APIPort)))
+	if errors.Is(err, syscall.EADDRINUSE) {
+		return fmt.Errorf("port %d is in use; stop the program that holds it or set API_PORT", settings.APIPort)
+	}
+	if err != nil {
+		return err
+	}
+
+	log := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	databaseURL := cmp.Or(settings.DatabaseURL, devdb.DefaultURL)
+	db, err := devdb.Open(ctx, databaseURL, maxConnections, log)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close(db)) }()
+
+	adjustable := &adjustableClock{}
+	app, err := application.New(application.Options{
+		DB:              db,
+		DatabaseURL:     databaseURL,
+		Clock:           adjustable,
+		Log:             log,
+		MailSender:      mail.SMTPSender{Host: loopbackHost, Port: settings.SMTPPort, From: "hello@stridehold.test", AllowsPlaintext: true},
+		ReceiptVerifier: &fakeReceiptVerifier{clock: adjustable},
+		AccountConfig: account.Config{
+			TokenSecret: []byte("token secret of the development server"),
+			TokenClock:  clock.System{},
+			BcryptCost:  bcrypt.MinCost,
+		},
+		SupportEmail:        "support@stridehold.test",
+		RateLimitMultiplier: rateLimitMultiplier,
+		AllowedOrigins:      settings.PreviewOrigins,
+	})
+	if err != nil {
+		return err
+	}
+	controls{app: app, clock: adjustable}.registerRoutes(app.Router.Group("/dev"))
+
+	if settings.SeedsDemo {
+		if err := seedEmptyDatabase(ctx, app); err != nil {
+			return fmt.Errorf("seed demo data: %w", err)
+		}
+	}
+	fmt.Printf("API server listening on http://%s\n", listener.Addr())
+	return app.Serve(ctx, listener, allowOrigins(settings.PreviewOrigins, app.Router))
+}
+
+func seedEmptyDatabase(ctx context.Context, app *application.Application) error {
+	hasUsers, err := devdb.HasUsers(app.DB)
+	if err != nil || hasUsers {
+		return err
+	}
+	return demo.Seed(ctx, app)
+}
