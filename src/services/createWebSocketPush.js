@@ -2,6 +2,9 @@ import { createEmitter } from './createEmitter';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// The server sends a heartbeat every 25 s; a connection can die without a close event.
+const IDLE_TIMEOUT_MS = 60_000;
+const CLOSE_CODE_UNAUTHORIZED = 4401;
 
 /** Exponential backoff with jitter, so that clients do not return together after an outage. */
 function getRetryDelayMs(failureCount) {
@@ -22,11 +25,16 @@ export function createWebSocketPush({ config, clock, network }) {
   let accessToken = null;
   let socket = null;
   let failureCount = 0;
-  let cancelRetry = null;
+  let cancelTimer = null;
   let unsubscribeNetwork = null;
 
+  function restartTimer(callback, delayMs) {
+    cancelTimer?.();
+    cancelTimer = clock.startTimeout(callback, delayMs);
+  }
+
   function disconnect() {
-    cancelRetry?.();
+    cancelTimer?.();
     if (socket) {
       Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
       socket.close();
@@ -35,6 +43,7 @@ export function createWebSocketPush({ config, clock, network }) {
   }
 
   function handleMessage({ data }) {
+    restartTimer(connect, IDLE_TIMEOUT_MS);
     const message = JSON.parse(data);
     if (message.type === 'ready') {
       failureCount = 0;
@@ -44,18 +53,23 @@ export function createWebSocketPush({ config, clock, network }) {
     }
   }
 
-  function handleClose() {
+  function handleClose({ code }) {
     socket = null;
-    cancelRetry = clock.startTimeout(connect, getRetryDelayMs(failureCount));
+    restartTimer(connect, getRetryDelayMs(failureCount));
     failureCount += 1;
+    if (code === CLOSE_CODE_UNAUTHORIZED) {
+      // The catch-up request renews the token or signs out, which calls register or unregister.
+      catchUps.emit();
+    }
   }
 
   function connect() {
     disconnect();
     socket = new WebSocket(`${config.apiUrl.replace(/^http/, 'ws')}/push`);
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'register', token: accessToken }));
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'authenticate', token: accessToken }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
+    restartTimer(connect, IDLE_TIMEOUT_MS);
   }
 
   function unregister() {
