@@ -11,6 +11,7 @@ import { createStandInLocation } from './location';
 import { createStandInPhotoPicker, createStandInShare } from './media';
 import { createStandInBackgroundFetch, createStandInNotifications } from './notifications';
 import { StandInDatePicker } from './StandInDatePicker';
+import { StandInMapView } from './StandInMapView';
 import { StandInVideoPlayer } from './StandInVideoPlayer';
 import { createStandInSecureStorage, createStandInStorage } from './storage';
 import {
@@ -61,6 +62,7 @@ export function createStandInServices({
     billing: createStandInBilling(),
     share: createStandInShare(),
     photoPicker: createStandInPhotoPicker(),
+    MapView: StandInMapView,
     DatePicker: StandInDatePicker,
     VideoPlayer: StandInVideoPlayer,
   };

@@ -27,12 +27,12 @@
  * @property {Camera} camera The map moves there whenever this object changes.
  * @property {{top: number, bottom: number}} padding Covered by other views; the camera is centred
  *   in the rest.
- * @property {MapShape[]} shapes Drawn in order.
+ * @property {MapShape[]} shapes Polygons first, then lines.
  * @property {MapMarker[]} markers
  * @property {boolean} isInteractive
- * @property {(camera: Camera) => void} onCameraChange Called when a movement ends.
+ * @property {(camera: Camera) => void} onCameraChange Called when a gesture ends.
  * @property {(coordinate: Coordinate) => void} onPress
- * @property {() => void} [onLoad] Called when tiles have rendered.
+ * @property {() => void} onLoad Called when tiles have rendered.
  */
 
 /**
