@@ -17,6 +17,7 @@ import { createStandInSecureStorage, createStandInStorage } from './storage';
 import {
   createStandInForegroundService,
   createStandInHaptics,
+  createStandInScreen,
   createStandInSpeech,
 } from './workoutOutputs';
 
@@ -54,6 +55,7 @@ export function createStandInServices({
     secureStorage: createStandInSecureStorage(secureStorageEntries),
     location: createStandInLocation({ clock, permissions, health }),
     foregroundService: createStandInForegroundService(),
+    screen: createStandInScreen(),
     speech: createStandInSpeech(),
     haptics: createStandInHaptics(),
     notifications: createStandInNotifications({ clock, permissions }),

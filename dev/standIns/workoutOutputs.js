@@ -43,3 +43,18 @@ export function createStandInHaptics() {
     triggeredKinds,
   };
 }
+
+export function createStandInScreen() {
+  const holders = new Set();
+  return {
+    keepAwake() {
+      const holder = {};
+      holders.add(holder);
+      return () => {
+        holders.delete(holder);
+      };
+    },
+
+    isKeptAwake: () => holders.size > 0,
+  };
+}

@@ -13,6 +13,7 @@ import { createContext, useContext } from 'react';
  * @property {import('./interfaces/storage').SecureStorage} secureStorage
  * @property {import('./interfaces/recording').Location} location
  * @property {import('./interfaces/recording').ForegroundService} foregroundService
+ * @property {import('./interfaces/recording').Screen} screen
  * @property {import('./interfaces/recording').Speech} speech
  * @property {import('./interfaces/recording').Haptics} haptics
  * @property {import('./interfaces/notifications').Notifications} notifications

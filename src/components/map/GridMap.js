@@ -80,7 +80,7 @@ export function GridMap({ padding, shapes, markers, ...gestureProps }) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  layers: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

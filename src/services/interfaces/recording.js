@@ -27,6 +27,12 @@
  */
 
 /**
+ * @typedef {object} Screen
+ * @property {() => () => void} keepAwake Prevents the automatic screen lock until every returned
+ *   function has been called.
+ */
+
+/**
  * @typedef {object} Speech
  * @property {(text: string) => Promise<void>} speak Queues `text` and lowers other audio while it
  *   is spoken. Rejects with a ServiceError with code `failed`.

@@ -15,6 +15,7 @@ import { createNetwork } from './network';
 import { createForegroundService, createNotifications } from './notifee';
 import { createPermissions } from './permissions';
 import { createPhotoPicker } from './photoPicker';
+import { createScreen } from './screen';
 import { createShare } from './share';
 import { createSpeech } from './speech';
 import { createSecureStorage, createStorage } from './storage';
@@ -43,6 +44,7 @@ export function createNativeServices() {
     secureStorage: createSecureStorage(),
     location: createLocation(),
     foregroundService: createForegroundService(),
+    screen: createScreen(),
     speech: createSpeech(),
     haptics: createHaptics(),
     notifications: createNotifications(),
