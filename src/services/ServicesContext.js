@@ -26,6 +26,7 @@ import { createContext, useContext } from 'react';
  * @property {import('react').ComponentType<import('./interfaces/views').MapViewProps>} MapView
  * @property {import('react').ComponentType<import('./interfaces/views').DatePickerProps>} DatePicker
  * @property {import('react').ComponentType<import('./interfaces/views').VideoPlayerProps>} VideoPlayer
+ * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces axios's own transport.
  */
 
 const ServicesContext = createContext(null);

@@ -123,7 +123,7 @@ describe.each(IMPLEMENTATIONS)('%s', (name, createImplementation) => {
 test('the stand-ins have every member of the native services', () => {
   const [nativeServices, , standIns] = IMPLEMENTATIONS.map(([, create]) => create().services);
   const listMembers = services =>
-    Object.entries(services).flatMap(([service, members]) => [
+    Object.entries({ ...services, config: {} }).flatMap(([service, members]) => [
       service,
       ...Object.keys(members).map(member => `${service}.${member}`),
     ]);

@@ -42,7 +42,10 @@ describe.each(IMPLEMENTATIONS)('health: %s', (name, createImplementation) => {
     beforeEach(() => health.requestPermission());
 
     test('paging returns every heart-rate sample once, oldest first', async () => {
-      const heartRateSamples = Array.from({ length: 2500 }, (_, n) => ({ atMs: n * 1000, bpm: 150 }));
+      const heartRateSamples = Array.from({ length: 2500 }, (_, n) => ({
+        atMs: n * 1000,
+        bpm: 150,
+      }));
       driver.setHealth({ heartRateSamples });
       const samples = await readAllHeartRate(health, RANGE);
       expect(samples.map(({ atMs, bpm }) => ({ atMs, bpm }))).toEqual(heartRateSamples);

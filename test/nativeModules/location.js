@@ -59,7 +59,8 @@ export const permissions = {
   RESULTS: { GRANTED: 'granted', LIMITED: 'limited', DENIED: 'denied', BLOCKED: 'blocked' },
   check: async () => checkIosLocation(),
   checkMultiple: async () => checkAndroidLocation(),
-  checkLocationAccuracy: async () => (device.permissions.location === 'granted' ? 'full' : 'reduced'),
+  checkLocationAccuracy: async () =>
+    device.permissions.location === 'granted' ? 'full' : 'reduced',
   checkNotifications: async () => ({ status: device.permissions.notifications }),
   request: jest.fn(async () => {
     answerPrompt('location');

@@ -1,7 +1,13 @@
 import { device } from './device';
 
-// The library's published mock supplies the real enums.
-const libraryMock = jest.requireActual('@notifee/react-native/jest-mock');
+const enums = {
+  AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1, SET_EXACT_AND_ALLOW_WHILE_IDLE: 3 },
+  AndroidForegroundServiceType: { FOREGROUND_SERVICE_TYPE_LOCATION: 8 },
+  AndroidImportance: { LOW: 2, DEFAULT: 3, HIGH: 4 },
+  AndroidNotificationSetting: { ENABLED: 1 },
+  EventType: { PRESS: 1 },
+  TriggerType: { TIMESTAMP: 0 },
+};
 
 const notifee = {
   createChannel: jest.fn(async channel => channel.id),
@@ -35,12 +41,12 @@ const notifee = {
   },
 };
 
-export const notifeeModule = { ...libraryMock, __esModule: true, default: notifee };
+export const notifeeModule = { ...enums, __esModule: true, default: notifee };
 
 /** @param {'foreground' | 'background'} appState */
 export function pressNotification(id, appState = 'foreground') {
   return device.notificationHandlers[appState]({
-    type: libraryMock.EventType.PRESS,
+    type: enums.EventType.PRESS,
     detail: { notification: device.displayedNotifications.get(id) },
   });
 }

@@ -23,7 +23,11 @@ export function DaysLeftLabel({ daysLeft }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  halo: { padding: 7, borderRadius: radii.pill, backgroundColor: withOpacity(colors.onAccent, 0.22) },
+  halo: {
+    padding: 7,
+    borderRadius: radii.pill,
+    backgroundColor: withOpacity(colors.onAccent, 0.22),
+  },
   dot: {
     width: 17,
     height: 17,

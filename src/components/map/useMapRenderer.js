@@ -26,7 +26,10 @@ export function useMapRenderer() {
   useEffect(() => {
     const retry = () => setTileStatus(status => (status === 'failed' ? 'loading' : status));
     const unsubscribe = network.subscribe(isOnline => isOnline && retry());
-    const subscription = AppState.addEventListener('change', state => state === 'active' && retry());
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && retry(),
+    );
     return () => {
       unsubscribe();
       subscription.remove();

@@ -2,6 +2,7 @@
  * @typedef {object} Config
  * @property {string} apiUrl The server's address, without a trailing slash.
  * @property {string} googleMapsApiKey Empty when the build has no key.
+ * @property {string} [linkScheme] The URL scheme of deep links, where the platform delivers them.
  */
 
 /**

@@ -7,7 +7,7 @@ export function createClock() {
     // On Android performance.now() stops while the CPU sleeps, which would shorten a workout
     // recorded with the screen locked. ElapsedRealtimeModule.kt includes that time.
     getMonotonicMs: () =>
-      Platform.OS === 'android' ? NativeModules.ElapsedRealtime.getMs() : performance.now(),
+      Platform.OS === 'android' ? NativeModules.ElapsedRealtime.getMs() : global.performance.now(),
     startInterval(callback, intervalMs) {
       const timer = setInterval(callback, intervalMs);
       return () => clearInterval(timer);

@@ -8,5 +8,6 @@ export function readConfig() {
   return {
     apiUrl: Config.API_URL.replace(/\/+$/, ''),
     googleMapsApiKey: Config.GOOGLE_MAPS_API_KEY ?? '',
+    linkScheme: 'stridehold',
   };
 }

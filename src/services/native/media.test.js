@@ -33,7 +33,11 @@ test.each([
 
 describe('share', () => {
   test('a file keeps its name and is encoded as UTF-8', async () => {
-    await createShare().shareFile({ name: 'a.json', mimeType: 'application/json', content: 'Inês' });
+    await createShare().shareFile({
+      name: 'a.json',
+      mimeType: 'application/json',
+      content: 'Inês',
+    });
     expect(Share.open.mock.calls[0][0]).toMatchObject({
       urls: ['data:application/json;base64,SW7DqnM='],
       filenames: ['a.json'],

@@ -7,9 +7,9 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import { t } from 'i18next';
 import { Platform } from 'react-native';
 
+import { i18n } from '../../i18n';
 import { createTapQueue } from '../createTapQueue';
 import { selectSchedulable } from '../selectSchedulable';
 
@@ -24,7 +24,7 @@ const CHANNEL_IMPORTANCE = {
 function createChannel(channel) {
   return notifee.createChannel({
     id: channel,
-    name: t(`device:channels.${channel}`),
+    name: i18n.t(`alerts:channels.${channel}`),
     importance: CHANNEL_IMPORTANCE[channel],
   });
 }

@@ -3,7 +3,6 @@ import { device, setPlatform } from '../../../test/nativeModules';
 import notifee, { AlarmType, AndroidForegroundServiceType } from '@notifee/react-native';
 
 import { pressNotification } from '../../../test/nativeModules/notifee';
-import '../../i18n';
 import { createForegroundService, createNotifications } from './notifee';
 
 const NOTIFICATION = { id: 'a', title: 'Title', body: 'Body', target: { screen: 'Alerts' } };

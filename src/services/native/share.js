@@ -28,7 +28,9 @@ export function createShare() {
   return {
     shareText: text => openSheet({ message: text }),
     shareFile: ({ name, mimeType, content }) =>
-      openSheet(toFileOptions(name, mimeType, fromByteArray(new TextEncoder().encode(content)))),
+      openSheet(
+        toFileOptions(name, mimeType, fromByteArray(new global.TextEncoder().encode(content))),
+      ),
     // Svg.toDataURL breaks its output into lines on some platforms, which a URL cannot contain.
     shareImage: ({ name, pngBase64, text }) =>
       openSheet({
