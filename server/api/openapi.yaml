@@ -701,8 +701,6 @@ paths:
   /tests/eligibility:
     get:
       operationId: getTestEligibility
-      tags:
-        - draft
       summary: Get whether the caller may take a test now, and the guided warm-up.
       responses:
         "200":
@@ -716,8 +714,6 @@ paths:
   /tests/{testId}:
     put:
       operationId: uploadTest
-      tags:
-        - draft
       summary: Measure a recorded test from its raw fixes.
       description: Idempotent by testId. Refused with test_not_allowed without medical clearance.
       x-max-body-bytes: 8388608
@@ -741,8 +737,6 @@ paths:
           $ref: "#/components/responses/Error"
     get:
       operationId: getTest
-      tags:
-        - draft
       summary: Get one of the caller's tests.
       parameters:
         - $ref: "#/components/parameters/TestId"
@@ -758,8 +752,6 @@ paths:
   /tests/{testId}/save:
     post:
       operationId: saveTest
-      tags:
-        - draft
       summary: Save a measured test, which creates the first plan or changes the future paces.
       description: Idempotent. Refused with test_not_allowed, test_quota_used, test_discarded or
         test_confirmation_required.
@@ -783,8 +775,6 @@ paths:
   /tests/{testId}/discard:
     post:
       operationId: discardTest
-      tags:
-        - draft
       summary: Discard a test that is not saved.
       parameters:
         - $ref: "#/components/parameters/TestId"
@@ -797,11 +787,30 @@ paths:
                 $ref: "#/components/schemas/FitnessTest"
         default:
           $ref: "#/components/responses/Error"
+  /tests/{testId}/heart-rate:
+    put:
+      operationId: attachTestHeartRate
+      summary: Replace the average heart rate of a test, once the health store has it.
+      parameters:
+        - $ref: "#/components/parameters/TestId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TestHeartRate"
+      responses:
+        "200":
+          description: The updated test.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FitnessTest"
+        default:
+          $ref: "#/components/responses/Error"
   /pauses:
     post:
       operationId: pausePlan
-      tags:
-        - draft
       summary: Pause the plan from today, or replace the reason and end of the current pause.
       requestBody:
         required: true
@@ -821,8 +830,6 @@ paths:
   /pauses/current/end:
     post:
       operationId: resumePlan
-      tags:
-        - draft
       summary: End the current pause and schedule the return from today.
       description: A pause for symptoms is refused with medical_clearance_required unless hasSeenDoctor is true.
       requestBody:
@@ -839,8 +846,6 @@ paths:
   /check-ins:
     post:
       operationId: saveCheckIn
-      tags:
-        - draft
       summary: Store today's check-in and adapt the plan to it.
       requestBody:
         required: true
@@ -860,8 +865,6 @@ paths:
   /weights:
     get:
       operationId: getWeightLog
-      tags:
-        - draft
       summary: Get the weights of the last year, their trend and the weekly energy.
       responses:
         "200":
@@ -875,8 +878,6 @@ paths:
   /weights/{date}:
     put:
       operationId: saveWeight
-      tags:
-        - draft
       summary: Store the weight of a date. The latest entry becomes the profile's weight.
       parameters:
         - $ref: "#/components/parameters/WeightDate"
@@ -897,8 +898,6 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: deleteWeight
-      tags:
-        - draft
       summary: Delete the weight of a date.
       parameters:
         - $ref: "#/components/parameters/WeightDate"
@@ -1144,8 +1143,6 @@ paths:
   /home:
     get:
       operationId: getHome
-      tags:
-        - draft
       summary: Get the current week, the next session and the due prompts.
       responses:
         "200":
@@ -1159,8 +1156,6 @@ paths:
   /plans/current:
     get:
       operationId: getCurrentPlan
-      tags:
-        - draft
       summary: Get the latest month with its sessions.
       responses:
         "200":
@@ -1174,8 +1169,6 @@ paths:
   /plans/walking:
     post:
       operationId: startWalkingPlan
-      tags:
-        - draft
       summary: Start the first month without a test. An existing plan is returned unchanged.
       responses:
         "200":
@@ -1189,8 +1182,6 @@ paths:
   /plans/repeat:
     post:
       operationId: repeatFirstMonth
-      tags:
-        - draft
       summary: Start month 1 again today, at the current paces. An active plan is returned unchanged.
       responses:
         "200":
@@ -1204,8 +1195,6 @@ paths:
   /plans/{planId}:
     get:
       operationId: getPlan
-      tags:
-        - draft
       summary: Get a month with its sessions.
       parameters:
         - $ref: "#/components/parameters/PlanId"
@@ -1221,8 +1210,6 @@ paths:
   /month-review:
     get:
       operationId: getMonthReview
-      tags:
-        - draft
       summary: Get the review of the latest month that has ended.
       responses:
         "200":
@@ -1236,8 +1223,6 @@ paths:
   /month-review/seen:
     put:
       operationId: markMonthReviewSeen
-      tags:
-        - draft
       summary: Remove the monthReview prompt.
       responses:
         "204":
@@ -1247,8 +1232,6 @@ paths:
   /season-overview:
     get:
       operationId: getSeasonOverview
-      tags:
-        - draft
       summary: Get the phases and weekly volumes up to race day, or for three months.
       responses:
         "200":
@@ -1338,8 +1321,6 @@ paths:
   /sessions/{sessionId}:
     get:
       operationId: getSession
-      tags:
-        - draft
       summary: Get a session with its paces, lesson and reasons.
       parameters:
         - $ref: "#/components/parameters/SessionId"
@@ -1355,8 +1336,6 @@ paths:
   /sessions/{sessionId}/move-options:
     get:
       operationId: listMoveOptions
-      tags:
-        - draft
       summary: Check the days around a planned session as destinations of a move.
       parameters:
         - $ref: "#/components/parameters/SessionId"
@@ -1372,8 +1351,6 @@ paths:
   /sessions/{sessionId}/move:
     post:
       operationId: moveSession
-      tags:
-        - draft
       summary: Move a session to a date, or swap it with the planned session of that date.
       parameters:
         - $ref: "#/components/parameters/SessionId"
@@ -1395,8 +1372,6 @@ paths:
   /sessions/{sessionId}/skip:
     put:
       operationId: skipSession
-      tags:
-        - draft
       summary: Skip a planned session. Its work is not rescheduled.
       parameters:
         - $ref: "#/components/parameters/SessionId"
@@ -1411,8 +1386,6 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: restoreSession
-      tags:
-        - draft
       summary: Make a skipped session planned again.
       parameters:
         - $ref: "#/components/parameters/SessionId"
@@ -1428,8 +1401,6 @@ paths:
   /routines:
     get:
       operationId: listRoutines
-      tags:
-        - draft
       summary: List the routines outside the plan, fitted to the caller's level and injuries.
       responses:
         "200":
@@ -1443,8 +1414,6 @@ paths:
   /exercises/{exerciseId}/alternatives:
     get:
       operationId: listExerciseAlternatives
-      tags:
-        - draft
       summary: List the replacements for an exercise that suit the caller's injuries and equipment.
       parameters:
         - $ref: "#/components/parameters/ReplacedExerciseId"
@@ -2923,6 +2892,15 @@ components:
           type: integer
           minimum: 30
           maximum: 250
+    TestHeartRate:
+      type: object
+      required:
+        - avgHr
+      properties:
+        avgHr:
+          type: integer
+          minimum: 30
+          maximum: 250
     TestSaveRequest:
       type: object
       properties:
@@ -3001,6 +2979,7 @@ components:
         takenAt:
           type: string
           format: date-time
+          description: The end of the test.
         distanceM:
           type: integer
         masKmh:
@@ -3083,15 +3062,7 @@ components:
             - okay
             - good
         painArea:
-          type: string
-          enum:
-            - knee
-            - calf
-            - foot
-            - hip
-            - back
-            - shin
-            - shoulder
+          $ref: "#/components/schemas/InjuryArea"
         isPainSharp:
           type: boolean
         hasWarningSymptoms:
@@ -3498,11 +3469,7 @@ components:
           type: string
           format: uuid
         goal:
-          type: string
-          enum:
-            - health
-            - fitness
-            - performance
+          $ref: "#/components/schemas/GoalType"
         level:
           type: integer
         monthIndex:
@@ -3735,13 +3702,6 @@ components:
           type: integer
         plannedCount:
           type: integer
-    RaceDistance:
-      type: string
-      enum:
-        - 5k
-        - 10k
-        - 21k
-        - 42k
     RacePrediction:
       type: object
       required:
@@ -3752,7 +3712,7 @@ components:
         - slowSec
       properties:
         distance:
-          $ref: "#/components/schemas/RaceDistance"
+          $ref: "#/components/schemas/TargetDistance"
         distanceM:
           type: number
           format: double
@@ -3771,7 +3731,7 @@ components:
         - isDateTooNear
       properties:
         distance:
-          $ref: "#/components/schemas/RaceDistance"
+          $ref: "#/components/schemas/TargetDistance"
         targetTimeSec:
           type: integer
         raceDate:
@@ -4274,6 +4234,10 @@ components:
             - coolDown
         durationSec:
           type: integer
+        distanceM:
+          type: number
+          format: double
+          description: Only on the block of a race.
         effort:
           $ref: "#/components/schemas/BlockEffort"
         intensityPctMas:

@@ -2,7 +2,6 @@ paths:
   /tests/eligibility:
     get:
       operationId: getTestEligibility
-      tags: [draft]
       summary: Get whether the caller may take a test now, and the guided warm-up.
       responses:
         '200':
@@ -14,7 +13,6 @@ paths:
   /tests/{testId}:
     put:
       operationId: uploadTest
-      tags: [draft]
       summary: Measure a recorded test from its raw fixes.
       description: >-
         Idempotent by testId. Refused with test_not_allowed without medical clearance.
@@ -36,7 +34,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: getTest
-      tags: [draft]
       summary: Get one of the caller's tests.
       parameters:
         - $ref: '#/components/parameters/TestId'
@@ -50,7 +47,6 @@ paths:
   /tests/{testId}/save:
     post:
       operationId: saveTest
-      tags: [draft]
       summary: Save a measured test, which creates the first plan or changes the future paces.
       description: >-
         Idempotent. Refused with test_not_allowed, test_quota_used, test_discarded or
@@ -72,13 +68,30 @@ paths:
   /tests/{testId}/discard:
     post:
       operationId: discardTest
-      tags: [draft]
       summary: Discard a test that is not saved.
       parameters:
         - $ref: '#/components/parameters/TestId'
       responses:
         '200':
           description: The discarded test.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FitnessTest' }
+        default: { $ref: '#/components/responses/Error' }
+  /tests/{testId}/heart-rate:
+    put:
+      operationId: attachTestHeartRate
+      summary: Replace the average heart rate of a test, once the health store has it.
+      parameters:
+        - $ref: '#/components/parameters/TestId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TestHeartRate' }
+      responses:
+        '200':
+          description: The updated test.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/FitnessTest' }
@@ -121,6 +134,11 @@ components:
           format: date-time
           description: The phone's clock at this attempt. An offset above 2 minutes is corrected.
         fixes: { $ref: '#/components/schemas/Fixes' }
+        avgHr: { type: integer, minimum: 30, maximum: 250 }
+    TestHeartRate:
+      type: object
+      required: [avgHr]
+      properties:
         avgHr: { type: integer, minimum: 30, maximum: 250 }
     TestSaveRequest:
       type: object
@@ -169,7 +187,7 @@ components:
           description: A test is running until it is saved (completed) or discarded.
           enum: [running, completed, discarded]
         invalidReason: { type: string, enum: [poorGps, tooSlow, tooFast] }
-        takenAt: { type: string, format: date-time }
+        takenAt: { type: string, format: date-time, description: The end of the test. }
         distanceM: { type: integer }
         masKmh: { type: number, format: double }
         vo2max: { type: number, format: double }

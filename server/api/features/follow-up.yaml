@@ -2,7 +2,6 @@ paths:
   /pauses:
     post:
       operationId: pausePlan
-      tags: [draft]
       summary: Pause the plan from today, or replace the reason and end of the current pause.
       requestBody:
         required: true
@@ -19,7 +18,6 @@ paths:
   /pauses/current/end:
     post:
       operationId: resumePlan
-      tags: [draft]
       summary: End the current pause and schedule the return from today.
       description: >-
         A pause for symptoms is refused with medical_clearance_required unless hasSeenDoctor is true.
@@ -35,7 +33,6 @@ paths:
   /check-ins:
     post:
       operationId: saveCheckIn
-      tags: [draft]
       summary: Store today's check-in and adapt the plan to it.
       requestBody:
         required: true
@@ -52,7 +49,6 @@ paths:
   /weights:
     get:
       operationId: getWeightLog
-      tags: [draft]
       summary: Get the weights of the last year, their trend and the weekly energy.
       responses:
         '200':
@@ -64,7 +60,6 @@ paths:
   /weights/{date}:
     put:
       operationId: saveWeight
-      tags: [draft]
       summary: Store the weight of a date. The latest entry becomes the profile's weight.
       parameters:
         - $ref: '#/components/parameters/WeightDate'
@@ -82,7 +77,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteWeight
-      tags: [draft]
       summary: Delete the weight of a date.
       parameters:
         - $ref: '#/components/parameters/WeightDate'
@@ -126,7 +120,7 @@ components:
       required: [hasWarningSymptoms]
       properties:
         energy: { type: string, enum: [low, okay, good] }
-        painArea: { type: string, enum: [knee, calf, foot, hip, back, shin, shoulder] }
+        painArea: { $ref: '#/components/schemas/InjuryArea' }
         isPainSharp: { type: boolean }
         hasWarningSymptoms:
           type: boolean

@@ -2,7 +2,6 @@ paths:
   /home:
     get:
       operationId: getHome
-      tags: [draft]
       summary: Get the current week, the next session and the due prompts.
       responses:
         '200':
@@ -14,7 +13,6 @@ paths:
   /plans/current:
     get:
       operationId: getCurrentPlan
-      tags: [draft]
       summary: Get the latest month with its sessions.
       responses:
         '200':
@@ -26,7 +24,6 @@ paths:
   /plans/walking:
     post:
       operationId: startWalkingPlan
-      tags: [draft]
       summary: Start the first month without a test. An existing plan is returned unchanged.
       responses:
         '200':
@@ -38,7 +35,6 @@ paths:
   /plans/repeat:
     post:
       operationId: repeatFirstMonth
-      tags: [draft]
       summary: Start month 1 again today, at the current paces. An active plan is returned unchanged.
       responses:
         '200':
@@ -50,7 +46,6 @@ paths:
   /plans/{planId}:
     get:
       operationId: getPlan
-      tags: [draft]
       summary: Get a month with its sessions.
       parameters:
         - $ref: '#/components/parameters/PlanId'
@@ -64,7 +59,6 @@ paths:
   /month-review:
     get:
       operationId: getMonthReview
-      tags: [draft]
       summary: Get the review of the latest month that has ended.
       responses:
         '200':
@@ -76,7 +70,6 @@ paths:
   /month-review/seen:
     put:
       operationId: markMonthReviewSeen
-      tags: [draft]
       summary: Remove the monthReview prompt.
       responses:
         '204':
@@ -85,7 +78,6 @@ paths:
   /season-overview:
     get:
       operationId: getSeasonOverview
-      tags: [draft]
       summary: Get the phases and weekly volumes up to race day, or for three months.
       responses:
         '200':
@@ -107,7 +99,7 @@ components:
       required: [id, goal, level, monthIndex, startDate, endDate, status, weeklyRunSec, reasons]
       properties:
         id: { type: string, format: uuid }
-        goal: { type: string, enum: [health, fitness, performance] }
+        goal: { $ref: '#/components/schemas/GoalType' }
         level: { type: integer }
         monthIndex: { type: integer }
         startDate: { type: string, format: date }
@@ -238,14 +230,11 @@ components:
       properties:
         doneCount: { type: integer }
         plannedCount: { type: integer }
-    RaceDistance:
-      type: string
-      enum: [5k, 10k, 21k, 42k]
     RacePrediction:
       type: object
       required: [distance, distanceM, timeSec, fastSec, slowSec]
       properties:
-        distance: { $ref: '#/components/schemas/RaceDistance' }
+        distance: { $ref: '#/components/schemas/TargetDistance' }
         distanceM: { type: number, format: double }
         timeSec: { type: integer }
         fastSec: { type: integer }
@@ -254,7 +243,7 @@ components:
       type: object
       required: [distance, currentSec, projectedSec, isDateTooNear]
       properties:
-        distance: { $ref: '#/components/schemas/RaceDistance' }
+        distance: { $ref: '#/components/schemas/TargetDistance' }
         targetTimeSec: { type: integer }
         raceDate: { type: string, format: date }
         verdict:

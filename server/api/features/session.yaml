@@ -2,7 +2,6 @@ paths:
   /sessions/{sessionId}:
     get:
       operationId: getSession
-      tags: [draft]
       summary: Get a session with its paces, lesson and reasons.
       parameters:
         - $ref: '#/components/parameters/SessionId'
@@ -16,7 +15,6 @@ paths:
   /sessions/{sessionId}/move-options:
     get:
       operationId: listMoveOptions
-      tags: [draft]
       summary: Check the days around a planned session as destinations of a move.
       parameters:
         - $ref: '#/components/parameters/SessionId'
@@ -30,7 +28,6 @@ paths:
   /sessions/{sessionId}/move:
     post:
       operationId: moveSession
-      tags: [draft]
       summary: Move a session to a date, or swap it with the planned session of that date.
       parameters:
         - $ref: '#/components/parameters/SessionId'
@@ -49,7 +46,6 @@ paths:
   /sessions/{sessionId}/skip:
     put:
       operationId: skipSession
-      tags: [draft]
       summary: Skip a planned session. Its work is not rescheduled.
       parameters:
         - $ref: '#/components/parameters/SessionId'
@@ -62,7 +58,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: restoreSession
-      tags: [draft]
       summary: Make a skipped session planned again.
       parameters:
         - $ref: '#/components/parameters/SessionId'
@@ -76,7 +71,6 @@ paths:
   /routines:
     get:
       operationId: listRoutines
-      tags: [draft]
       summary: List the routines outside the plan, fitted to the caller's level and injuries.
       responses:
         '200':
@@ -88,7 +82,6 @@ paths:
   /exercises/{exerciseId}/alternatives:
     get:
       operationId: listExerciseAlternatives
-      tags: [draft]
       summary: List the replacements for an exercise that suit the caller's injuries and equipment.
       parameters:
         - $ref: '#/components/parameters/ReplacedExerciseId'
@@ -171,6 +164,7 @@ components:
         kind: { type: string, enum: [run, strength, mobility] }
         role: { type: string, enum: [warmUp, main, work, recovery, coolDown] }
         durationSec: { type: integer }
+        distanceM: { type: number, format: double, description: Only on the block of a race. }
         effort: { $ref: '#/components/schemas/BlockEffort' }
         intensityPctMas: { type: integer }
         minPctMas: { type: integer }

@@ -1,0 +1,149 @@
+package training
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"stridehold/server/internal/planner"
+)
+
+// RollOverDuePlans ends every month whose last day has passed in its user's time zone. A user whose
+// rollover fails does not hold up the others.
+func (s *Service) RollOverDuePlans(ctx context.Context) error {
+	var userIDs []uuid.UUID
+	// No time zone is a day or more ahead of UTC, which lets plans_due_index bound the scan.
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT user_id FROM plans JOIN users ON users.id = plans.user_id
+		WHERE status = 'active' AND end_date <= ($1::timestamptz AT TIME ZONE 'UTC')::date
+		  AND end_date < ($1::timestamptz AT TIME ZONE users.time_zone)::date`,
+		s.clock.Now()).Scan(&userIDs).Error
+	if err != nil {
+		return fmt.Errorf("list due plans: %w", err)
+	}
+	var failures []error
+	for _, userID := range userIDs {
+		if ctx.Err() != nil {
+			return ctx.Err()
+		}
+		if _, err := s.readState(ctx, userID); err != nil {
+			failures = append(failures, fmt.Errorf("roll over the plan of user %s: %w", userID, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+func (s *state) isOutOfDate() bool {
+	return s.isMonthOver() || s.canUnlockMonth() || s.hasStaleSessions()
+}
+
+func (s *state) isMonthOver() bool {
+	return s.hasActivePlan() && s.today.After(s.plan.EndDate)
+}
+
+func (s *state) canUnlockMonth() bool {
+	return s.isLocked() && s.user.IsPremium(s.now)
+}
+
+// hasStaleSessions reports whether the sessions predate today, and so ignore what the runner has
+// done or missed since.
+func (s *state) hasStaleSessions() bool {
+	return s.hasActivePlan() && s.plan.GeneratedOn.Before(s.today)
+}
+
+// catchUp applies everything that has become due, however long ago.
+func (s *state) catchUp() error {
+	for s.isOutOfDate() {
+		var err error
+		switch {
+		case s.isMonthOver():
+			err = s.endMonth()
+		case s.canUnlockMonth():
+			err = s.startMonth(s.buildUnlockedMonth())
+		default:
+			err = s.refreshSchedule()
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// endMonth stores the outcome and, for a premium user, starts the next month on the anniversary.
+func (s *state) endMonth() error {
+	ended := s.plan
+	anniversary := addDays(ended.EndDate, 1)
+	input, err := s.loadMonthInput(*ended, anniversary)
+	if err != nil {
+		return err
+	}
+	completion := planner.CalculateCompletion(input)
+	change := planner.CalculateNextVolume(input, completion.Rate)
+	ended.Status = PlanCompleted
+	ended.Outcome = &Outcome{
+		DoneCount:        completion.DoneCount,
+		PlannedCount:     completion.PlannedCount,
+		NextWeeklyRunSec: change.WeeklyRunSec,
+		Reasons:          change.Reasons,
+	}
+	if !s.user.IsPremium(s.now) {
+		return s.db.Save(ended).Error
+	}
+	return s.startMonth(Plan{
+		MonthIndex:   ended.MonthIndex + 1,
+		AnchorDate:   ended.AnchorDate,
+		StartDate:    anniversary,
+		WeeklyRunSec: change.WeeklyRunSec,
+	})
+}
+
+// buildUnlockedMonth returns the month that a subscription would start today. A long wait at the
+// premium gate counts as a break, so the volume does not exceed that of a first month.
+func (s *state) buildUnlockedMonth() Plan {
+	next := s.buildMonthFromToday(s.plan.MonthIndex+1, s.plan.Outcome.NextWeeklyRunSec)
+	wait := planner.Pause{StartDate: addDays(s.plan.EndDate, 1), EndDate: addDays(s.today, -1)}
+	if planner.RequiresRestart(wait) {
+		next.WeeklyRunSec = min(next.WeeklyRunSec, planner.CalculateFirstVolume(s.buildRunner()))
+	}
+	return next
+}
+
+func (s *state) startFirstMonth() error {
+	return s.startMonth(s.buildMonthFromToday(1, planner.CalculateFirstVolume(s.buildRunner())))
+}
+
+func (s *state) buildMonthFromToday(monthIndex, weeklyRunSec int) Plan {
+	startDate := s.today
+	if s.plan != nil {
+		// Travel to an earlier time zone can put today back inside the month that has ended.
+		startDate = getLaterDate(startDate, addDays(s.plan.EndDate, 1))
+	}
+	return Plan{MonthIndex: monthIndex, AnchorDate: startDate, StartDate: startDate, WeeklyRunSec: weeklyRunSec}
+}
+
+// startMonth supersedes the latest month with next, which needs its index, dates and volume.
+func (s *state) startMonth(next Plan) error {
+	if s.plan != nil {
+		s.plan.Status = PlanSuperseded
+		if err := s.db.Save(s.plan).Error; err != nil {
+			return fmt.Errorf("supersede plan: %w", err)
+		}
+	}
+	next.ID, next.UserID, next.Status = uuid.New(), s.user.ID, PlanActive
+	for monthCount := 1; !next.EndDate.After(next.StartDate); monthCount++ {
+		next.EndDate = addDays(planner.CalculateAnniversary(next.AnchorDate, monthCount), -1)
+	}
+	s.previousPlan, s.plan = s.plan, &next
+	return s.refreshSchedule()
+}
+
+// getEndedPlan returns the latest month that has ended, or nil.
+func (s *state) getEndedPlan() *Plan {
+	if s.isLocked() {
+		return s.plan
+	}
+	return s.previousPlan
+}
