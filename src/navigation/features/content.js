@@ -1,2 +1,14 @@
+import { ExerciseScreen } from '../../screens/Exercise/ExerciseScreen';
+import { ExerciseLibraryScreen } from '../../screens/ExerciseLibrary/ExerciseLibraryScreen';
+import { LearnScreen } from '../../screens/Learn/LearnScreen';
+import { LessonScreen } from '../../screens/Lesson/LessonScreen';
+
 /** @type {import('./index').Feature} */
-export const contentFeature = { screens: {} };
+export const contentFeature = {
+  screens: {
+    Learn: { component: LearnScreen, path: 'learn' },
+    Lesson: { component: LessonScreen, path: 'lessons/:lessonId' },
+    ExerciseLibrary: { component: ExerciseLibraryScreen, path: 'exercises' },
+    Exercise: { component: ExerciseScreen, path: 'exercises/:exerciseId' },
+  },
+};
