@@ -3,6 +3,7 @@ import { selectUserId } from './authSlice';
 
 const DEFAULT_PREFERENCES = {
   isAutoPauseEnabled: false,
+  isVibrationEnabled: true,
   isHealthSyncEnabled: false,
   trainingReminderHour: 8,
 };

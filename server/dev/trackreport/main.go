@@ -9,7 +9,6 @@ import (
 	"io"
 	"math"
 	"os"
-	"path/filepath"
 
 	"stridehold/server/internal/track"
 )
@@ -61,7 +60,7 @@ func writeReports(output io.Writer, paths []string) error {
 }
 
 func buildReport(path string) (report, error) {
-	content, err := os.ReadFile(filepath.Clean(path))
+	content, err := os.ReadFile(path) //nolint:gosec // Reading the files named on the command line is the purpose of the tool.
 	if err != nil {
 		return report{}, err
 	}

@@ -2,7 +2,7 @@
 //
 // It has no database, clock or HTTP dependency. The outlier filter, the
 // odometer and the cell dwell have twins in the app's src/recording;
-// testdata/vectors.json pins both implementations to the same results.
+// testdata/vectors.jsonl pins both implementations to the same results.
 package track
 
 import (

@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createGpsSignal } from '../recording/gpsSignal';
+import { useServices } from '../services/ServicesContext';
+import { Pill } from './Pill';
+
+const CHECK_INTERVAL_MS = 1000;
+const APPEARANCES = {
+  searching: { icon: Locate, tone: 'neutral' },
+  good: { icon: LocateFixed, tone: 'success' },
+  weak: { icon: Locate, tone: 'warning' },
+  lost: { icon: LocateOff, tone: 'danger' },
+  off: { icon: LocateOff, tone: 'danger' },
+};
+
+/**
+ * Watches the location while the screen is focused, which also warms the receiver up for a start.
+ * Use it inside a LocationGate.
+ * @returns {{quality: import('../recording/gpsSignal').GpsQuality, position: object | null}}
+ */
+export function useGpsSignal() {
+  const { clock, location } = useServices();
+  const isFocused = useIsFocused();
+  const [quality, setQuality] = useState('searching');
+  const [position, setPosition] = useState(null);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const signal = createGpsSignal(clock);
+    function publishSignal() {
+      setQuality(signal.getQuality());
+      setPosition(signal.getPosition());
+    }
+    const stopChecking = clock.startInterval(publishSignal, CHECK_INTERVAL_MS);
+    const stopWatching = location.watch(fix => {
+      signal.addFix(fix);
+      publishSignal();
+    }, signal.addError);
+    return () => {
+      stopChecking();
+      stopWatching();
+    };
+  }, [clock, location, isFocused]);
+
+  return { quality, position };
+}
+
+/** @returns {import('../recording/gpsSignal').GpsQuality} */
+export function useGpsQuality() {
+  return useGpsSignal().quality;
+}
+
+/** @param {{quality: import('../recording/gpsSignal').GpsQuality}} props Others go to Pill. */
+export function GpsPill({ quality, ...pillProps }) {
+  const { t } = useTranslation('recording');
+  return <Pill label={t(`gps.${quality}`)} {...APPEARANCES[quality]} {...pillProps} />;
+}

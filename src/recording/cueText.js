@@ -1,0 +1,86 @@
+import { i18n } from '../i18n';
+
+const translate = (key, values) => i18n.t(`cues.${key}`, { ns: 'recording', ...values });
+
+/** Spells a duration out, since speech engines read "5:30" as a time of day. */
+function spellDuration(durationSec) {
+  const totalSec = Math.round(durationSec);
+  const counts = { minutes: Math.floor(totalSec / 60), seconds: totalSec % 60 };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => translate(unit, { count }))
+    .join(' ');
+}
+
+function spellPace(paceSecPerKm, units) {
+  const duration = spellDuration((paceSecPerKm * units.distanceUnitM) / 1000);
+  return translate(`${units.system}.pace`, { duration });
+}
+
+/**
+ * Returns the key under `blocks` of the recording namespace that names a block.
+ * @param {import('../data/generated/schema').SessionBlock} block
+ */
+export function getBlockNameKey({ kind, role, effort }) {
+  if (kind !== 'run') {
+    return kind === 'mobility' && role === 'coolDown' ? 'stretching' : kind;
+  }
+  if (effort === 'walk') {
+    return 'walk';
+  }
+  if (role === 'work' && effort === 'easy') {
+    return 'jog';
+  }
+  return role === 'main' || role === 'work' ? (effort ?? 'freeRun') : role;
+}
+
+/** Names a block, with its repeat number if it has one: "Interval 3 of 5". */
+export function formatBlockName(block) {
+  const name = i18n.t(`blocks.${getBlockNameKey(block)}`, { ns: 'recording' });
+  const { role, repeatNumber, repeatCount } = block;
+  return role === 'work' && repeatCount > 1
+    ? i18n.t('blocks.repeat', { ns: 'recording', name, repeatNumber, repeatCount })
+    : name;
+}
+
+function describeBlock(block, units) {
+  const name = formatBlockName(block);
+  if (block.kind !== 'run' || !block.durationSec) {
+    return translate(block.kind === 'run' ? 'go' : 'exerciseBlock', { name });
+  }
+  const duration = spellDuration(block.durationSec);
+  if (!block.pace || block.role === 'recovery') {
+    return translate('runBlock', { name, duration });
+  }
+  const pace = spellPace((block.pace.slowSecPerKm + block.pace.fastSecPerKm) / 2, units);
+  return translate('pacedBlock', { name, duration, pace });
+}
+
+/**
+ * @param {import('./cueSchedule').Cue} cue
+ * @param {import('../format/units').Units} units
+ * @returns {string | undefined} Undefined for a cue that only vibrates.
+ */
+export function getCueText(cue, units) {
+  switch (cue.type) {
+    case 'countdown':
+    case 'cellCaptured':
+      return undefined;
+    case 'block':
+      return describeBlock(cue.block, units);
+    case 'runComplete':
+      return translate(cue.nextBlock ? 'runCompleteBeforeExercises' : 'runComplete');
+    case 'prepare':
+      return translate(`prepare.${cue.set.side ?? 'both'}`, { name: cue.name });
+    case 'split':
+      return translate(`${units.system}.split`, {
+        count: cue.count,
+        pace: spellPace(cue.paceSecPerKm, units),
+      });
+    case 'tooFast':
+    case 'tooSlow':
+      return translate(cue.type, { pace: spellPace(cue.paceSecPerKm, units) });
+    default:
+      return translate(cue.type, { name: cue.name, duration: spellDuration(cue.durationSec ?? 0) });
+  }
+}

@@ -1,0 +1,125 @@
+// The position within a plan's blocks, as pure functions of active time. Every deadline is
+// derived from timestamps, so a late evaluation gives the same result as a punctual one.
+import { createExerciseBlock, expireTimer, isBlockFinished, selectExercise } from './exerciseBlock';
+
+/**
+ * What a recording follows. It is stored with the recording, so it needs no network.
+ *
+ * @typedef {object} Plan
+ * @property {'workout' | 'test'} kind
+ * @property {'gps' | 'treadmill' | 'none'} source
+ * @property {import('../data/generated/schema').SessionBlock[]} blocks A free run is one run block
+ *   without `durationSec`. Each prescribed exercise also has its `name`.
+ * @property {string} [type] The session's type, or freeRun.
+ * @property {string} [title]
+ * @property {string} [sessionId]
+ * @property {'5min' | '6min'} [testType]
+ * @property {{route?: string, targets: import('../data/generated/schema').KeepAliveTarget[]}} [guide]
+ *
+ * @typedef {object} Progress
+ * @property {number[]} blockEndsMs The active time at the end of each finished block.
+ * @property {(import('./exerciseBlock').ExerciseBlock | null)[]} exerciseBlocks By block index.
+ */
+
+export function getBlockIndex(progress) {
+  return progress.blockEndsMs.length;
+}
+
+export function isPlanComplete(plan, progress) {
+  return getBlockIndex(progress) >= plan.blocks.length;
+}
+
+/** @returns {import('./exerciseBlock').ExerciseBlock | null} Null in a run block. */
+export function getExerciseBlock(progress) {
+  return progress.exerciseBlocks[getBlockIndex(progress)] ?? null;
+}
+
+export function getBlockStartMs(progress) {
+  return progress.blockEndsMs.at(-1) ?? 0;
+}
+
+/** @returns {number | undefined} When the current run block or exercise timer is due. */
+export function getDeadlineMs(plan, progress) {
+  const block = plan.blocks[getBlockIndex(progress)];
+  if (block?.kind !== 'run') {
+    return getExerciseBlock(progress)?.timer?.endMs;
+  }
+  return block.durationSec && getBlockStartMs(progress) + block.durationSec * 1000;
+}
+
+/** A run that precedes exercises or the finish goes on until a tap: the runner may not be home. */
+function waitsForRunner(plan, progress) {
+  const [block, nextBlock] = plan.blocks.slice(getBlockIndex(progress));
+  return plan.kind === 'workout' && block.kind === 'run' && nextBlock?.kind !== 'run';
+}
+
+/**
+ * Applies `update` to the current exercise block, and ends the block if that finishes it.
+ * @param {(block: import('./exerciseBlock').ExerciseBlock, activeMs: number) => object} update
+ */
+export function updateExerciseBlock(progress, activeMs, update) {
+  const current = getExerciseBlock(progress);
+  if (!current) {
+    return progress;
+  }
+  const updated = update(current, activeMs);
+  const exerciseBlocks = progress.exerciseBlocks.map(block =>
+    block === current ? updated : block,
+  );
+  const next = { ...progress, exerciseBlocks };
+  return isBlockFinished(updated) ? endBlock(next, activeMs) : next;
+}
+
+function beginBlock(progress, activeMs) {
+  return updateExerciseBlock(progress, activeMs, block => selectExercise(block, activeMs, 0));
+}
+
+export function endBlock(progress, activeMs) {
+  return beginBlock({ ...progress, blockEndsMs: [...progress.blockEndsMs, activeMs] }, activeMs);
+}
+
+/**
+ * @param {'5min' | '6min'} testType
+ * @param {number} durationSec
+ * @returns {Plan}
+ */
+export function createTestPlan(testType, durationSec) {
+  const block = { kind: 'run', role: 'main', effort: 'maximal', durationSec };
+  return { kind: 'test', source: 'gps', testType, blocks: [block] };
+}
+
+/** @returns {Progress} */
+export function createProgress(plan) {
+  const exerciseBlocks = plan.blocks.map(block =>
+    block.kind === 'run' ? null : createExerciseBlock(block),
+  );
+  return beginBlock({ blockEndsMs: [], exerciseBlocks }, 0);
+}
+
+/** Applies every deadline up to `activeMs`. Returns the same object if none was due. */
+export function advanceProgress(plan, progress, activeMs) {
+  const deadlineMs = getDeadlineMs(plan, progress);
+  if (deadlineMs === undefined || deadlineMs > activeMs || waitsForRunner(plan, progress)) {
+    return progress;
+  }
+  const next = getExerciseBlock(progress)
+    ? updateExerciseBlock(progress, deadlineMs, expireTimer)
+    : endBlock(progress, deadlineMs);
+  return advanceProgress(plan, next, activeMs);
+}
+
+/** Returns the active time that each block took up to `activeMs`; unreached blocks are empty. */
+export function listBlockSpans(plan, progress, activeMs) {
+  const boundsMs = [0, ...progress.blockEndsMs];
+  return plan.blocks.map((block, index) => ({
+    block,
+    startMs: boundsMs[index] ?? activeMs,
+    endMs: boundsMs[index + 1] ?? activeMs,
+  }));
+}
+
+export function sumRunMs(plan, progress, activeMs) {
+  return listBlockSpans(plan, progress, activeMs)
+    .filter(({ block }) => block.kind === 'run')
+    .reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
+}
