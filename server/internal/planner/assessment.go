@@ -88,9 +88,7 @@ func (p profile) findEarliestRaceDate(input MonthInput, today time.Time) time.Ti
 	rule := raceRules[p.distance]
 	longRunDate, isReached := p.findRequiredLongRun(input, removeSkippedRecords(input.History))
 	if !isReached {
-		// A race beyond the projection sizes the long runs without tapering them.
-		input.Runner.RaceDate = CalculateAnniversary(today, 2*maxProjectedMonths)
-		input.FirstDate = today
+		input.Runner.RaceDate, input.FirstDate, input.isRaceImminent = time.Time{}, today, true
 		for month, err := range iterateMonths(input, maxProjectedMonths, 1) {
 			if err != nil {
 				return time.Time{}

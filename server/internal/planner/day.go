@@ -19,7 +19,7 @@ type day struct {
 func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
 	d := day{date: date, weekdayIndex: getWeekdayIndex(date), week: week}
 	isRaceDay := g.isRaceScheduled && date.Equal(g.RaceDate)
-	if !isRaceDay && !(g.layout.runs | g.layout.strength | g.optionalDays).contains(d.weekdayIndex) {
+	if activeDays := g.layout.runs | g.layout.strength | g.optionalDays; !isRaceDay && !activeDays.contains(d.weekdayIndex) {
 		return Session{}, false
 	}
 	d.dayLoad = g.calculateLoad(date, week)
@@ -28,7 +28,10 @@ func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
 	}
 
 	painAreas := ListPainAreas(g.records, date)
-	selector := newExerciseSelector(g.Runner, g.input.Exercises, g.input.ChainProgress, painAreas)
+	selector := g.selector
+	if len(painAreas) > 0 {
+		selector = newExerciseSelector(g.Runner, g.input.Exercises, g.input.ChainProgress, painAreas)
+	}
 	var session Session
 	switch {
 	case isRaceDay:
@@ -61,8 +64,12 @@ func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
 
 // buildRun returns the day's run, which has no blocks if a reduced week drops it.
 func (g *generator) buildRun(d day) Session {
-	week := g.sizeWeek(d.weekMin, d.week.capMin, d.allowsLongRun)
-	runMin := week[d.weekdayIndex]
+	week := d.week.minutes
+	if d.isReduced {
+		week = g.sizeWeek(d.weekMin, d.week, d.allowsLongRun)
+	}
+	// Dropping a run from a reduced week must not make another the longest.
+	runMin := min(week[d.weekdayIndex], slices.Max(d.week.minutes[:]))
 	switch {
 	case runMin == 0:
 		return Session{}
@@ -71,7 +78,7 @@ func (g *generator) buildRun(d day) Session {
 	}
 
 	isLongRun := d.allowsLongRun && g.layout.long.contains(d.weekdayIndex)
-	isQuality := g.layout.quality.contains(d.weekdayIndex) && g.allowsQualitySession(d)
+	isQuality := g.isQualityDay(d)
 	if !isLongRun && !isQuality {
 		return g.buildEasyRun(d, runMin)
 	}
@@ -81,7 +88,7 @@ func (g *generator) buildRun(d day) Session {
 		return record.Type.IsHard() || record.HasStrength
 	})
 	if followsHardDay || d.week.index >= weeksPerMonth {
-		evenMin := g.sizeWeek(d.weekMin, d.week.capMin, false)[d.weekdayIndex]
+		evenMin := g.sizeWeek(d.weekMin, d.week, false)[d.weekdayIndex]
 		session := g.buildEasyRun(d, min(runMin, max(evenMin, minRunMin)))
 		code := ReasonHardDaysSpaced
 		if d.week.index >= weeksPerMonth {
@@ -122,14 +129,20 @@ func (g *generator) isStrengthDay(d day) bool {
 
 // addStrength appends a strength block to session, which is empty on a day without a run.
 func (g *generator) addStrength(session Session, d day, selector exerciseSelector) Session {
-	variantIndex := g.layout.strength.countDaysBefore(d.weekdayIndex)
-	if g.layout.strength.countDays() == 1 {
-		variantIndex = d.week.index
+	// The variants alternate within the week, or by week if only one session trains the legs.
+	legDays := g.layout.strength &^ g.layout.long
+	variantIndex := legDays.countDaysBefore(d.weekdayIndex)
+	if legDays.countDays() <= 1 {
+		variantIndex = d.week.index % len(strengthVariants)
+	}
+	patterns := strengthVariants[variantIndex]
+	allowsJumps := variantIndex == 0 && (d.phase == PhaseBuild || d.phase == PhasePeak) && !d.isReduced && !d.isRecoveryWeek
+	if session.Type == TypeLong && legDays != 0 {
+		patterns, allowsJumps = longRunPatterns, false
 	}
 	isIntroduction := countDays(g.input.AnchorDate, d.date) < 2*daysPerWeek
-	allowsJumps := (d.phase == PhaseBuild || d.phase == PhasePeak) && !d.isReduced && !d.isRecoveryWeek
 	block, ok := selector.buildStrength(
-		selector.listSessionPatterns(variantIndex, allowsJumps),
+		selector.prioritizePatterns(patterns, allowsJumps),
 		isIntroduction || d.isReduced || d.isRecoveryWeek,
 	)
 	switch {

@@ -9,16 +9,28 @@ type exerciseSelector struct {
 	exercises []Exercise
 	progress  ChainProgress
 	areas     []Area
+	// safeChains has each pattern's safe exercises, easiest first.
+	safeChains map[Pattern][]Exercise
 }
 
 func newExerciseSelector(runner Runner, exercises []Exercise, progress ChainProgress, painAreas []Area) exerciseSelector {
-	return exerciseSelector{
-		runner:    runner,
-		rule:      strengthRules[runner.ResolveGoal()],
-		exercises: exercises,
-		progress:  progress,
-		areas:     slices.Concat(runner.InjuryAreas, painAreas),
+	s := exerciseSelector{
+		runner:     runner,
+		rule:       strengthRules[runner.ResolveGoal()],
+		exercises:  exercises,
+		progress:   progress,
+		areas:      slices.Concat(runner.InjuryAreas, painAreas),
+		safeChains: map[Pattern][]Exercise{},
 	}
+	for _, exercise := range exercises {
+		if s.isSafe(exercise) {
+			s.safeChains[exercise.Pattern] = append(s.safeChains[exercise.Pattern], exercise)
+		}
+	}
+	for _, chain := range s.safeChains {
+		slices.SortStableFunc(chain, func(a, b Exercise) int { return a.ChainStep - b.ChainStep })
+	}
+	return s
 }
 
 func (s exerciseSelector) isSafe(exercise Exercise) bool {
@@ -42,18 +54,6 @@ func (s exerciseSelector) isSafe(exercise Exercise) bool {
 	}
 }
 
-// listSafeExercises returns the pattern's safe exercises, easiest first.
-func (s exerciseSelector) listSafeExercises(pattern Pattern) []Exercise {
-	var exercises []Exercise
-	for _, exercise := range s.exercises {
-		if exercise.Pattern == pattern && s.isSafe(exercise) {
-			exercises = append(exercises, exercise)
-		}
-	}
-	slices.SortStableFunc(exercises, func(a, b Exercise) int { return a.ChainStep - b.ChainStep })
-	return exercises
-}
-
 // findStep returns the runner's step in a chain. Runners who already train
 // skip the first step of the long chains, which is meant for rehabilitation.
 func (s exerciseSelector) findStep(pattern Pattern) int {
@@ -73,7 +73,7 @@ func (s exerciseSelector) findStep(pattern Pattern) int {
 // findCurrentExercise returns the runner's step, or the nearest easier safe one.
 func (s exerciseSelector) findCurrentExercise(pattern Pattern) (Exercise, bool) {
 	step := s.findStep(pattern)
-	for _, exercise := range slices.Backward(s.listSafeExercises(pattern)) {
+	for _, exercise := range slices.Backward(s.safeChains[pattern]) {
 		if exercise.ChainStep <= step {
 			return exercise, true
 		}

@@ -12,6 +12,7 @@ type dayLoad struct {
 	weekMin        int
 	isRest         bool
 	isRecoveryWeek bool
+	isRaceWeek     bool
 	isReduced      bool
 	allowsLongRun  bool
 	allowsQuality  bool
@@ -35,7 +36,7 @@ func (g *generator) calculateLoad(date time.Time, week planWeek) dayLoad {
 		weekMin:        week.targetMin,
 		isRest:         isPaused(g.input.Pauses, date),
 		allowsLongRun:  true,
-		allowsQuality:  week.index < weeksPerMonth,
+		allowsQuality:  true,
 		allowsStrength: true,
 	}
 	g.applyRace(&load, date, week)
@@ -62,7 +63,7 @@ func (g *generator) applyRace(load *dayLoad, date time.Time, week planWeek) {
 			// The taper replaces the week's own multiplier, but never exceeds a normal week.
 			load.weekMin = max(week.targetMin, g.weeklyRunSec/secPerMin)
 			load.reduce(g.findPeakWeekMin(), percents[len(percents)-1-weeksToRace], ReasonTaper)
-			load.allowsLongRun = weeksToRace > 0
+			load.isRaceWeek, load.allowsLongRun = weeksToRace == 0, weeksToRace > 0
 		}
 		load.isRest = load.isRest || daysToRace == 1
 		load.allowsQuality = load.allowsQuality && daysToRace > 2
@@ -105,13 +106,17 @@ func (g *generator) findPeakWeekMin() int {
 	return min(peakSec, applyPercent(g.weeklyRunSec, peakWeekPercent)) / secPerMin
 }
 
+// countWeeksToTaper returns 0 in the last week before the taper, and less within it.
+func (g *generator) countWeeksToTaper(date time.Time) int {
+	return countDays(date, g.RaceDate)/daysPerWeek - len(raceRules[g.distance].taperPercents)
+}
+
 // findPhase counts the phases back from the race. Without one, base and build
 // alternate by month.
 func (g *generator) findPhase(date time.Time) Phase {
 	rule := raceRules[g.distance]
-	daysToRace := countDays(date, g.RaceDate)
-	hasRaceAhead := g.isRaceScheduled && daysToRace >= 0
-	weeksToTaper := daysToRace/daysPerWeek - len(rule.taperPercents)
+	hasRaceAhead := g.isRaceScheduled && !g.RaceDate.Before(date)
+	weeksToTaper := g.countWeeksToTaper(date)
 	switch {
 	case hasRaceAhead && weeksToTaper < 0:
 		return PhaseTaper

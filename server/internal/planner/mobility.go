@@ -18,7 +18,7 @@ func newMobilityDose(exercise Exercise) Dose {
 // buildMobility takes count safe exercises in catalogue order. Each rotation
 // starts one exercise later, so that a week covers them all.
 func (s exerciseSelector) buildMobility(pattern Pattern, role Role, rotation, count int) (Block, bool) {
-	exercises := s.listSafeExercises(pattern)
+	exercises := s.safeChains[pattern]
 	block := Block{Kind: KindMobility, Role: role}
 	for index, exercise := range exercises {
 		if (index+rotation)%len(exercises) < count {

@@ -31,6 +31,7 @@ type generator struct {
 	weeklyRunSec    int
 	layout          layout
 	optionalDays    weekdaySet
+	selector        exerciseSelector // For days without recent pain.
 	isRaceScheduled bool
 	// records has the history without skipped sessions, then each scheduled session.
 	records []Record
@@ -38,11 +39,17 @@ type generator struct {
 
 // planWeek is seven days counted from the month's start. Index 4 is days 29 to 31.
 type planWeek struct {
-	index      int
-	startDate  time.Time
-	isRecovery bool
-	targetMin  int
-	capMin     int // The longest run allowed.
+	index          int
+	startDate      time.Time
+	isRecovery     bool
+	targetMin      int
+	capMin         int // The longest run allowed.
+	longRunPercent float64
+	minutes        weekMinutes // Before reductions.
+}
+
+func (w planWeek) calculateLongRunMin(totalMin int) int {
+	return roundToInt(float64(totalMin) * w.longRunPercent / 100)
 }
 
 // GenerateMonth schedules the sessions from input.FirstDate to the month's
@@ -61,13 +68,12 @@ func GenerateMonth(input MonthInput) (Month, error) {
 	}
 
 	var week planWeek
-	previousWeekMin, isVolumeLimited := 0, false
+	isVolumeLimited := false
 	for dayIndex := range countDays(input.StartDate, nextStartDate) {
 		date := addDays(input.StartDate, dayIndex)
 		if dayIndex%daysPerWeek == 0 {
-			week = g.newPlanWeek(dayIndex/daysPerWeek, previousWeekMin)
-			previousWeekMin = g.sizeWeek(week.targetMin, week.capMin, true).sum()
-			isVolumeLimited = isVolumeLimited || (week.index < weeksPerMonth && previousWeekMin < week.targetMin-1)
+			week = g.newPlanWeek(dayIndex/daysPerWeek, week.minutes)
+			isVolumeLimited = isVolumeLimited || (week.index < weeksPerMonth && week.minutes.sum() < week.targetMin)
 		}
 		if date.Before(input.FirstDate) {
 			continue
@@ -98,6 +104,7 @@ func newGenerator(input MonthInput) *generator {
 	if isRestartMonth(input) {
 		g.weeklyRunSec = min(g.weeklyRunSec, entryWeeklyRunMin*secPerMin)
 	}
+	g.selector = newExerciseSelector(input.Runner, input.Exercises, input.ChainProgress, nil)
 	g.layout = chooseLayout(g.profile, g.weeklyRunSec)
 	if g.goal == GoalFitness {
 		g.optionalDays = g.layout.chooseOptionalDays(allWeekdays, 2)
@@ -112,15 +119,22 @@ func newGenerator(input MonthInput) *generator {
 	return g
 }
 
-func (g *generator) newPlanWeek(index, previousWeekMin int) planWeek {
+func (g *generator) newPlanWeek(index int, previous weekMinutes) planWeek {
 	week := planWeek{
 		index:      index,
 		startDate:  addDays(g.input.StartDate, index*daysPerWeek),
 		isRecovery: index == recoveryWeekIndex && !g.hasEqualWeeks(g.weeklyRunSec),
 		targetMin:  g.calculateWeekTargetMin(index),
 	}
-	if week.isRecovery && previousWeekMin < g.calculateWeekTargetMin(index-1)-1 {
-		week.targetMin = previousWeekMin * weekPercents[index] / peakWeekPercent
+	longRunIndex := g.LongRunWeekday - 1
+	daysToLongRun := (longRunIndex - getWeekdayIndex(week.startDate) + daysPerWeek) % daysPerWeek
+	week.longRunPercent = g.calculateLongRunPercent(addDays(week.startDate, daysToLongRun))
+	if week.isRecovery {
+		// A recovery week is relative to what the caps left of the week before.
+		if previous.sum() < g.calculateWeekTargetMin(index-1) {
+			week.targetMin = roundToInt(float64(previous.sum()*weekPercents[index]) / peakWeekPercent)
+		}
+		week.longRunPercent = min(week.longRunPercent, 100*float64(previous[longRunIndex])/float64(previous.sum()))
 	}
 
 	// The window of the week's last day is inside the window of every other day.
@@ -131,6 +145,7 @@ func (g *generator) newPlanWeek(index, previousWeekMin int) planWeek {
 		longestSec = max(longestSec, g.ReportedLongestRunSec)
 	}
 	week.capMin = min(g.longestRunMin, roundToInt(float64(longestSec)*maxRunGrowthPercent/100/secPerMin))
+	week.minutes = g.sizeWeek(week.targetMin, week, true)
 	return week
 }
 

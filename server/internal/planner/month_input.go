@@ -28,6 +28,9 @@ type MonthInput struct {
 	Pauses  []Pause // Oldest first.
 	// RetestDueDate makes the first quality session from that date a test.
 	RetestDueDate time.Time
+
+	// isRaceImminent lengthens the long run as fast as the rules allow.
+	isRaceImminent bool
 }
 
 func (input MonthInput) findNextStartDate() time.Time {

@@ -45,27 +45,37 @@ func (g *generator) countAllowedQuality(d day) int {
 	}
 }
 
-// allowsQualitySession reports whether a quality day of the layout is used this week.
-func (g *generator) allowsQualitySession(d day) bool {
-	count := g.countAllowedQuality(d)
-	weekCount := len(g.listWeekQuality(d))
+// isQualityDay reports whether the day's run is one of the week's quality sessions.
+func (g *generator) isQualityDay(d day) bool {
+	count, weekQuality := g.countAllowedQuality(d), g.listWeekQuality(d)
+	if d.isRaceWeek {
+		// The last session takes the first run day that follows three days without one.
+		isRested := !slices.ContainsFunc(selectPrecedingRecords(g.records, d.date, 3), func(record Record) bool {
+			return record.isQuality() || (countDays(record.Date, d.date) == 1 && (record.HasStrength || record.Type.IsHard()))
+		})
+		return isRested && len(weekQuality) < count
+	}
+	if len(weekQuality) >= count || !g.layout.quality.contains(d.weekdayIndex) {
+		return false
+	}
 	if g.isLongTempoWeek(d) {
 		count--
-		weekCount = len(slices.DeleteFunc(g.listWeekQuality(d), func(record Record) bool { return record.Type == TypeLong }))
 	}
-	// The race-week session takes whichever quality day is far enough from the race.
-	if d.phase == PhaseTaper && !d.allowsLongRun {
-		return count > 0 && !slices.ContainsFunc(selectPrecedingRecords(g.records, d.date, 3), Record.isQuality) &&
-			weekCount < g.countQualitySessions(g.weeklyRunSec) && (!d.week.isRecovery || weekCount == 0)
-	}
-	return g.layout.quality.countDaysBefore(d.weekdayIndex) < count && weekCount < count
+	return g.layout.quality.countDaysBefore(d.weekdayIndex) < count
 }
 
-// isLongTempoWeek reports whether the long run carries a quality session: every
-// other week for a marathon, and when no other day can hold one.
+// isLongTempoWeek reports whether the long run carries a quality session: for a
+// marathon in the two weeks before the month's longest run, and every other week when no
+// other day can hold one.
 func (g *generator) isLongTempoWeek(d day) bool {
-	isMarathonPhase := g.distance == Distance42K && (d.phase == PhaseBuild || d.phase == PhasePeak)
-	return g.layout.long != 0 && d.week.index%2 == 0 && !d.isReduced && (isMarathonPhase || g.layout.quality == 0)
+	switch {
+	case g.layout.long == 0 || d.isReduced:
+		return false
+	case g.layout.quality == 0:
+		return d.week.index%2 == 0
+	default:
+		return g.distance == Distance42K && (d.phase == PhaseBuild || d.phase == PhasePeak) && d.week.index < 2
+	}
 }
 
 func (g *generator) buildLongTempoRun(d day, runMin, weekMin int) (Session, bool) {
@@ -96,7 +106,7 @@ func (g *generator) rankQualityTypes(d day) []SessionType {
 		mix = raceMixes[g.distance]
 	}
 	weekNumber := countDays(g.input.AnchorDate, d.week.startDate) / daysPerWeek
-	if d.phase == PhaseTaper {
+	if d.isRaceWeek {
 		weekNumber = 0
 	}
 	return slices.Concat(mix[weekNumber%len(mix):], mix, generalMix)

@@ -23,7 +23,7 @@ func BuildRoutines(runner Runner, exercises []Exercise, progress ChainProgress, 
 		}
 	}
 
-	addStrength("runnerStrength", selector.listSessionPatterns(0, false)...)
+	addStrength("runnerStrength", selector.prioritizePatterns(strengthVariants[0], false)...)
 	addStrength("legs", PatternSquat, PatternLunge, PatternHamstring, PatternCalf)
 	addStrength("core", PatternTrunk, PatternHinge, PatternHipAbduction, PatternBalance)
 	addMobility("warmUp", PatternDynamic)

@@ -111,7 +111,7 @@ func (g *generator) buildLongRun(d day, runMin, weekMin int) Session {
 	if !ok {
 		session = g.newEasySession(TypeLong, FormatLongRun, Reason{Code: ReasonLongRun}, g.buildContinuousBlocks(d, runMin)...)
 	}
-	if runMin < min(g.calculateLongRunMin(d.weekMin), g.longestRunMin) && runMin == d.week.capMin {
+	if runMin < min(d.week.calculateLongRunMin(d.weekMin), g.longestRunMin) && runMin == d.week.capMin {
 		session.Reasons = append(session.Reasons, newReason(ReasonLongRunLimited, "minutes", runMin))
 	}
 	return session

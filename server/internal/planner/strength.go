@@ -34,14 +34,18 @@ var strengthVariants = [][]Pattern{
 	{PatternLunge, PatternHamstring, PatternPull, PatternHipAbduction, PatternTrunk, PatternCalf, PatternHinge, PatternSquat, PatternBalance, PatternPush},
 }
 
-func (s exerciseSelector) listSessionPatterns(variantIndex int, allowsJumps bool) []Pattern {
-	variantIndex %= len(strengthVariants)
-	patterns := strengthVariants[variantIndex]
+// longRunPatterns spare legs that a long run has just tired.
+var longRunPatterns = []Pattern{
+	PatternTrunk, PatternPush, PatternPull, PatternHipAbduction, PatternHinge, PatternBalance, PatternCalf, PatternHamstring, PatternSquat, PatternLunge,
+}
+
+// prioritizePatterns puts balance first for seniors, and otherwise jumps if allowed.
+func (s exerciseSelector) prioritizePatterns(patterns []Pattern, allowsJumps bool) []Pattern {
 	switch {
 	case s.runner.AgeYears >= seniorAgeYears:
 		others := slices.DeleteFunc(slices.Clone(patterns), func(pattern Pattern) bool { return pattern == PatternBalance })
 		return append([]Pattern{PatternBalance}, others...)
-	case allowsJumps && variantIndex == 0:
+	case allowsJumps:
 		return append([]Pattern{PatternJump}, patterns...)
 	default:
 		return patterns
@@ -90,7 +94,7 @@ func ListAlternatives(runner Runner, exercises []Exercise, exerciseID string) []
 	}
 	selector := newExerciseSelector(runner, exercises, nil, nil)
 	var doses []Dose
-	for _, exercise := range selector.listSafeExercises(original.Pattern) {
+	for _, exercise := range selector.safeChains[original.Pattern] {
 		switch {
 		case exercise.ID == exerciseID:
 		case exercise.Pattern == PatternDynamic || exercise.Pattern == PatternStatic:
@@ -123,7 +127,7 @@ func RecordStrengthResults(runner Runner, exercises []Exercise, progress ChainPr
 		if !hasPain && len(result.SetAmounts) >= selector.rule.minSets && slices.Min(result.SetAmounts) >= max(dose.MaxReps, dose.HoldSec) {
 			position.TopSessionCount = progress[exercise.Pattern].TopSessionCount + 1
 		}
-		chain := selector.listSafeExercises(exercise.Pattern)
+		chain := selector.safeChains[exercise.Pattern]
 		nextIndex := slices.IndexFunc(chain, func(step Exercise) bool { return step.ChainStep > exercise.ChainStep })
 		if position.TopSessionCount >= topSessionsPerStep && nextIndex >= 0 {
 			position = ChainPosition{Step: chain[nextIndex].ChainStep}

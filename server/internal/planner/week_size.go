@@ -1,12 +1,21 @@
 package planner
 
-import "slices"
+import (
+	"math"
+	"slices"
+	"time"
+)
 
 const (
-	weeksPerMonth     = 4
-	recoveryWeekIndex = 3
+	weeksPerMonth         = 4
+	recoveryWeekIndex     = 3
+	defaultLongRunPercent = 40
 	// longRunPercentPerRun is how much each run beyond three lowers the long run's share.
 	longRunPercentPerRun = 4
+	// Before a race, the long run gains longRunRampPercent of the required run a
+	// week, up to peakLongRunPercent of it.
+	longRunRampPercent = 3
+	peakLongRunPercent = 108
 
 	recoveryRunWeight = 16
 	easyRunWeight     = 20
@@ -45,22 +54,27 @@ func (g *generator) calculateWeekTargetMin(weekIndex int) int {
 	return roundToInt(weeklyRunMin*float64(endPercent)/100) - roundToInt(weeklyRunMin*float64(precedingPercent)/100)
 }
 
-// calculateLongRunMin returns the long run of a week of totalMin before any
-// cap. Its share falls as runs are added, unless the race needs it.
-func (g *generator) calculateLongRunMin(totalMin int) int {
-	percent := float64(g.longRunPercent - longRunPercentPerRun*(g.layout.runs.countDays()-minRunCount))
-	if g.isRaceScheduled && g.RaceDate.After(g.input.StartDate) {
-		// The second-highest week reaches the required run, so that the race follows at least two.
-		weekMin := float64(g.weeklyRunSec) / secPerMin * float64(weekPercents[1]) / 100
-		requiredPercent := 100 * float64(g.calculateRequiredLongRunMin()) / weekMin
-		percent = min(max(percent, requiredPercent), float64(g.longRunPercent))
+// calculateLongRunPercent returns the long run's share of the week that
+// contains date. It falls as runs are added, and rises towards the run that the
+// race requires in the last weeks before the taper.
+func (g *generator) calculateLongRunPercent(date time.Time) float64 {
+	percent := float64(defaultLongRunPercent - longRunPercentPerRun*(g.layout.runs.countDays()-minRunCount))
+	weeksToTaper := g.countWeeksToTaper(date)
+	switch {
+	case g.input.isRaceImminent:
+		weeksToTaper = 0
+	case !g.isRaceScheduled || g.RaceDate.Before(date) || weeksToTaper < 0:
+		return percent
 	}
-	return roundToInt(float64(totalMin) * percent / 100)
+	rampMin := float64(g.calculateRequiredLongRunMin()*(peakLongRunPercent-longRunRampPercent*weeksToTaper)) / 100
+	rampPercent := 100 * rampMin * secPerMin / float64(g.weeklyRunSec)
+	return min(max(percent, rampPercent), float64(g.longRunPercent))
 }
 
-// sizeWeek divides totalMin among the layout's runs, none longer than capMin.
-// The result is short of totalMin if the caps leave no room.
-func (g *generator) sizeWeek(totalMin, capMin int, hasLongRun bool) weekMinutes {
+// sizeWeek divides totalMin among the layout's runs, none longer than the
+// week's cap. The result is short of totalMin if the caps leave no room.
+func (g *generator) sizeWeek(totalMin int, planned planWeek, hasLongRun bool) weekMinutes {
+	capMin := planned.capMin
 	weights := g.weighRuns(totalMin)
 	longIndex := g.LongRunWeekday - 1
 	if !hasLongRun || g.layout.long == 0 || totalMin < minRunCount*minRunMin {
@@ -69,7 +83,7 @@ func (g *generator) sizeWeek(totalMin, capMin int, hasLongRun bool) weekMinutes 
 
 	weights[longIndex] = 0
 	ordinaryFloorMin := distributeMinutes(0, weights, minRunMin).sum()
-	longMin := max(minRunMin, min(g.calculateLongRunMin(totalMin), capMin, totalMin-ordinaryFloorMin))
+	longMin := max(minRunMin, min(planned.calculateLongRunMin(totalMin), capMin, totalMin-ordinaryFloorMin))
 	week := distributeMinutes(totalMin-longMin, weights, min(longMin, maxOrdinaryRunMin))
 	// What the other runs cannot hold goes to the long run, up to its largest share.
 	week[longIndex] = max(longMin, min(totalMin-week.sum(), capMin, applyPercent(totalMin, g.longRunPercent)))
@@ -115,16 +129,16 @@ func distributeMinutes(totalMin int, weights [daysPerWeek]int, capMin int) weekM
 		}
 	}
 	for range totalMin - week.sum() {
-		lowest := -1
-		for index, weight := range weights {
-			if weight > 0 && week[index] < capMin && (lowest < 0 || week[index]*weights[lowest] < week[lowest]*weight) {
-				lowest = index
+		lowestIndex, lowestShare := 0, math.Inf(1)
+		for index, minutes := range week {
+			if share := float64(minutes) / float64(weights[index]); minutes > 0 && minutes < capMin && share < lowestShare {
+				lowestIndex, lowestShare = index, share
 			}
 		}
-		if lowest < 0 {
+		if math.IsInf(lowestShare, 1) {
 			break
 		}
-		week[lowest]++
+		week[lowestIndex]++
 	}
 	return week
 }
