@@ -69,9 +69,10 @@ func (o *Outbox) Enqueue(tx *gorm.DB, message Message, lifetime time.Duration) e
 	if err != nil {
 		return err
 	}
+	sealedMessage := o.cipher.Seal(nil, nil, messageJSON, nil) //nolint:gosec // NewGCMWithRandomNonce generates the nonce.
 	now := o.clock.Now()
 	err = tx.Exec("INSERT INTO mail_outbox (recipient, sealed_message, next_attempt_at, expires_at) VALUES ($1, $2, $3, $4)",
-		message.Recipient, o.cipher.Seal(nil, nil, messageJSON, nil), now, now.Add(lifetime)).Error
+		message.Recipient, sealedMessage, now, now.Add(lifetime)).Error
 	if err != nil {
 		return err
 	}
