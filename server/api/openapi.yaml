@@ -1429,8 +1429,6 @@ paths:
   /cells:
     get:
       operationId: getViewportCells
-      tags:
-        - draft
       summary: Get the owned cells of a viewport, or aggregates for a wide one.
       description: A viewport with west greater than east crosses the antimeridian.
       parameters:
@@ -1486,8 +1484,6 @@ paths:
   /cells/{h3Index}:
     get:
       operationId: getCell
-      tags:
-        - draft
       summary: Get the owner and dates of one resolution-9 cell.
       parameters:
         - name: h3Index
@@ -1508,8 +1504,6 @@ paths:
   /territory:
     get:
       operationId: getTerritory
-      tags:
-        - draft
       summary: Get the caller's totals, cells by expiry day and recent losses.
       responses:
         "200":
@@ -1523,8 +1517,6 @@ paths:
   /territory/keep-alive:
     get:
       operationId: getKeepAlive
-      tags:
-        - draft
       summary: Get the best way to save at-risk cells and regain lost ones.
       parameters:
         - name: sessionId
@@ -1545,8 +1537,6 @@ paths:
   /workouts:
     get:
       operationId: listWorkouts
-      tags:
-        - draft
       summary: List the caller's workouts, newest first.
       parameters:
         - $ref: "#/components/parameters/Cursor"
@@ -1563,8 +1553,6 @@ paths:
   /workouts/{workoutId}:
     put:
       operationId: uploadWorkout
-      tags:
-        - draft
       summary: Store a finished workout and resolve its cells, points and XP.
       description: Idempotent by workoutId. When the upload overlaps a stored workout that takes
         precedence, the response is that workout, under its own id.
@@ -1589,8 +1577,6 @@ paths:
           $ref: "#/components/responses/Error"
     get:
       operationId: getWorkout
-      tags:
-        - draft
       summary: Get one of the caller's workouts.
       parameters:
         - $ref: "#/components/parameters/WorkoutId"
@@ -1606,8 +1592,6 @@ paths:
   /workouts/{workoutId}/feedback:
     put:
       operationId: saveWorkoutFeedback
-      tags:
-        - draft
       summary: Replace the perceived effort and pain of a workout.
       parameters:
         - $ref: "#/components/parameters/WorkoutId"
@@ -1629,8 +1613,6 @@ paths:
   /workouts/{workoutId}/health:
     put:
       operationId: attachWorkoutHealth
-      tags:
-        - draft
       summary: Attach heart rate, steps and calories from the health store.
       description: Each value that is present replaces the stored one; values are never summed.
       x-max-body-bytes: 1048576
@@ -1654,8 +1636,6 @@ paths:
   /workouts/{workoutId}/gpx:
     get:
       operationId: exportWorkoutGpx
-      tags:
-        - draft
       summary: Export the recorded fixes as GPX 1.1.
       parameters:
         - $ref: "#/components/parameters/WorkoutId"
@@ -4819,7 +4799,7 @@ components:
         zone:
           type: string
           maxLength: 40
-          description: The zone of the session's block.
+          description: The effort of the session's block.
         startOffsetMs:
           type: integer
           minimum: 0
@@ -4842,7 +4822,7 @@ components:
           maximum: 3600
     PerformedSet:
       type: object
-      description: One strength set or mobility hold.
+      description: One strength set. A hold on each side is sent as a left and a right set.
       required:
         - exerciseId
         - isDone
@@ -4929,15 +4909,7 @@ components:
             - aboutRight
             - tooHard
         painArea:
-          type: string
-          enum:
-            - knee
-            - calf
-            - foot
-            - hip
-            - back
-            - shin
-            - shoulder
+          $ref: "#/components/schemas/InjuryArea"
         isPainSharp:
           type: boolean
         hasWarningSymptoms:

@@ -2,7 +2,6 @@ paths:
   /cells:
     get:
       operationId: getViewportCells
-      tags: [draft]
       summary: Get the owned cells of a viewport, or aggregates for a wide one.
       description: A viewport with west greater than east crosses the antimeridian.
       parameters:
@@ -38,7 +37,6 @@ paths:
   /cells/{h3Index}:
     get:
       operationId: getCell
-      tags: [draft]
       summary: Get the owner and dates of one resolution-9 cell.
       parameters:
         - name: h3Index
@@ -55,7 +53,6 @@ paths:
   /territory:
     get:
       operationId: getTerritory
-      tags: [draft]
       summary: Get the caller's totals, cells by expiry day and recent losses.
       responses:
         '200':
@@ -67,7 +64,6 @@ paths:
   /territory/keep-alive:
     get:
       operationId: getKeepAlive
-      tags: [draft]
       summary: Get the best way to save at-risk cells and regain lost ones.
       parameters:
         - name: sessionId

@@ -2,7 +2,6 @@ paths:
   /workouts:
     get:
       operationId: listWorkouts
-      tags: [draft]
       summary: List the caller's workouts, newest first.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -17,7 +16,6 @@ paths:
   /workouts/{workoutId}:
     put:
       operationId: uploadWorkout
-      tags: [draft]
       summary: Store a finished workout and resolve its cells, points and XP.
       description: >-
         Idempotent by workoutId. When the upload overlaps a stored workout that takes precedence,
@@ -40,7 +38,6 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: getWorkout
-      tags: [draft]
       summary: Get one of the caller's workouts.
       parameters:
         - $ref: '#/components/parameters/WorkoutId'
@@ -54,7 +51,6 @@ paths:
   /workouts/{workoutId}/feedback:
     put:
       operationId: saveWorkoutFeedback
-      tags: [draft]
       summary: Replace the perceived effort and pain of a workout.
       parameters:
         - $ref: '#/components/parameters/WorkoutId'
@@ -73,7 +69,6 @@ paths:
   /workouts/{workoutId}/health:
     put:
       operationId: attachWorkoutHealth
-      tags: [draft]
       summary: Attach heart rate, steps and calories from the health store.
       description: Each value that is present replaces the stored one; values are never summed.
       x-max-body-bytes: 1048576
@@ -94,7 +89,6 @@ paths:
   /workouts/{workoutId}/gpx:
     get:
       operationId: exportWorkoutGpx
-      tags: [draft]
       summary: Export the recorded fixes as GPX 1.1.
       parameters:
         - $ref: '#/components/parameters/WorkoutId'
@@ -172,7 +166,7 @@ components:
       properties:
         kind: { type: string, enum: [run, strength, mobility, lesson] }
         role: { type: string, maxLength: 40, description: The role of the session's block. }
-        zone: { type: string, maxLength: 40, description: The zone of the session's block. }
+        zone: { type: string, maxLength: 40, description: The effort of the session's block. }
         startOffsetMs: { type: integer, minimum: 0 }
         endOffsetMs: { type: integer, minimum: 0 }
         plannedDurationSec: { type: integer, minimum: 0, maximum: 86400 }
@@ -180,7 +174,7 @@ components:
         targetSlowestPaceSecPerKm: { type: number, format: double, minimum: 60, maximum: 3600 }
     PerformedSet:
       type: object
-      description: One strength set or mobility hold.
+      description: One strength set. A hold on each side is sent as a left and a right set.
       required: [exerciseId, isDone]
       properties:
         exerciseId: { type: string, minLength: 1, maxLength: 80 }
@@ -232,7 +226,7 @@ components:
       type: object
       properties:
         effort: { type: string, enum: [tooEasy, aboutRight, tooHard] }
-        painArea: { type: string, enum: [knee, calf, foot, hip, back, shin, shoulder] }
+        painArea: { $ref: '#/components/schemas/InjuryArea' }
         isPainSharp: { type: boolean }
         hasWarningSymptoms:
           type: boolean

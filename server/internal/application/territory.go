@@ -1,7 +1,11 @@
 package application
 
-import "stridehold/server/internal/territory"
+import (
+	"stridehold/server/internal/jobs"
+	"stridehold/server/internal/territory"
+)
 
 func (a *Application) wireTerritory() {
 	a.Territory = territory.NewService(a.DB, a.Clock)
+	a.Jobs.Register(jobs.Job{Name: "decay_cells", Schedule: "*/5 * * * *", Run: a.Territory.DecayCells})
 }

@@ -52,5 +52,5 @@ func ToAlert(source alert.Alert) generated.Alert {
 }
 
 func toRunner(runner relationship.Runner) generated.Runner {
-	return generated.Runner{ID: runner.ID, DisplayName: runner.DisplayName}
+	return generated.Runner{ID: runner.ID, DisplayName: runner.DisplayName, PhotoPath: toPhotoPath(runner.PhotoID)}
 }
