@@ -6,6 +6,7 @@ const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const FEET_AND_INCHES_PATTERN =
   /^([3-7]) ?(?:(?:'|ft|feet|foot|-| ) ?(\d{1,2})? ?(?:"|''|in|inches)?)?$/;
 const SYSTEM_BY_WEIGHT_UNIT = { kg: 'metric', kgs: 'metric', lb: 'imperial', lbs: 'imperial' };
+const MIN_RUN_SEC = 600;
 
 function normalizeText(text) {
   return text
@@ -74,4 +75,18 @@ export function parseDurationCandidatesSec(text) {
   const parts = durationText.split(/[:.]/).map(Number);
   const durationSec = parts.reduce((total, part) => total * 60 + part);
   return parts.length === 3 ? [durationSec] : [durationSec, durationSec * 60];
+}
+
+/** Reads "58", "58 bpm" or "57,6" as 58. */
+export function parseWholeNumber(text) {
+  const { value, unit } = splitUnit(text);
+  return value === null || !['', 'bpm'].includes(unit) ? null : Math.round(value);
+}
+
+/** Reads "90", "90 min", "1h30" or "1:30" as 90. */
+export function parseMinutes(text) {
+  const candidatesSec = parseDurationCandidatesSec(text);
+  // "45:00" is minutes and seconds, while "1:30" is too short a run to be.
+  const durationSec = candidatesSec.find(each => each >= MIN_RUN_SEC) ?? candidatesSec[0];
+  return durationSec === undefined ? null : Math.round(durationSec / 60);
 }

@@ -10,6 +10,7 @@ const DATE_PATTERNS = {
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM yyyy',
+  shortMonthYear: 'MMM yyyy',
   dayMonth: 'd MMM',
   weekdayDayMonth: 'EEEE d MMM',
   full: 'd MMM yyyy',

@@ -25,7 +25,6 @@ export const {
   useResendVerificationCodeMutation,
   useSearchRegionsQuery,
   useSignUpMutation,
-  useSubmitReceiptMutation,
   useUpdateAnamnesisMutation,
   useUpdateMeMutation,
   useUploadPhotoMutation,
@@ -38,8 +37,5 @@ export const {
     uploadPhoto: profileMutation,
     deletePhoto: profileMutation,
     searchRegions: { keepUnusedDataFor: SEARCH_CACHE_LIFETIME_SEC },
-    submitReceipt: {
-      invalidatesTags: result => (result ? ['Me', 'Plan', 'Tests', 'Progress'] : []),
-    },
   },
 });
