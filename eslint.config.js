@@ -12,6 +12,7 @@ const NATIVE_ONLY_PACKAGES = {
     '@react-native-async-storage/*',
     '@react-native-community/*',
     '@react-native-firebase/*',
+    '@sayem314/*',
     'react-native-background-fetch',
     'react-native-config',
     'react-native-geolocation-service',

@@ -4,7 +4,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../dev/tools/chromium.mjs';
-import { createStateOpener, listStateNames, VARIANTS } from '../dev/tools/galleryPage.mjs';
+import { openGallery, VARIANTS } from '../dev/tools/galleryPage.mjs';
 import { startBuiltPreview } from '../dev/tools/previewServer.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -25,11 +25,11 @@ async function captureVariant(browser, previewUrl, variantName) {
     deviceScaleFactor: Number(options.scale),
   });
   const page = await context.newPage();
-  const openState = await createStateOpener(page, previewUrl, variantName);
-  const stateNames = await listStateNames(page, previewUrl);
+  const gallery = await openGallery(page, previewUrl, variantName);
+  const stateNames = await gallery.listStateNames();
   const captures = [];
   for (const name of stateNames.filter(stateName => namePattern.test(stateName))) {
-    for (const problem of await openState(name)) {
+    for (const problem of await gallery.openState(name)) {
       console.error(`${name} (${variantName}): ${problem}`);
       process.exitCode = 1;
     }

@@ -1,5 +1,6 @@
 // Opens one state of the app by URL, as gallery.html?state=<name>&fontScale=2, or lists them all.
 import './browser';
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
@@ -7,7 +8,8 @@ import { getAppStore } from '../../src/data/store';
 import { createMemoryServices } from '../api/createMemoryServices';
 import { createPlayTools } from '../gallery/playTools';
 
-const modules = Object.values(import.meta.glob('../gallery/states/*.js', { eager: true }));
+const modulesByPath = import.meta.glob('../gallery/states/*.js', { eager: true });
+const modules = Object.values(modulesByPath);
 const states = modules.flatMap(module => module.states);
 const defaultRecords = Object.assign({}, ...modules.map(module => module.defaultRecords));
 
@@ -26,8 +28,12 @@ function StateList() {
   );
 }
 
-/** @param {import('../gallery/playTools').GalleryState} state */
-async function openState({ screen, params, records, user, isSignedOut, prepare, play }) {
+async function openState(name) {
+  /** @type {import('../gallery/playTools').GalleryState} */
+  const { screen, params, records, user, isSignedOut, prepare, play } = states.find(
+    state => state.name === name,
+  );
+  flushSync(() => root.render(null));
   const { api, services } = createMemoryServices({
     records: { ...defaultRecords, ...records },
     user,
@@ -37,7 +43,9 @@ async function openState({ screen, params, records, user, isSignedOut, prepare, 
   const { store, restoration } = getAppStore(services);
   await restoration;
 
-  root.render(<App services={services} initialScreen={{ name: screen, params }} />);
+  flushSync(() =>
+    root.render(<App services={services} initialScreen={{ name: screen, params }} />),
+  );
   const tools = createPlayTools();
   await tools.waitForIdle();
   await play?.({ ...tools, api, services, store });
@@ -45,12 +53,17 @@ async function openState({ screen, params, records, user, isSignedOut, prepare, 
   await tools.waitForIdle();
 }
 
-Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
-window.stateNames = states.map(state => state.name);
+function listStateNames(fileName = '') {
+  return Object.entries(modulesByPath)
+    .filter(([path]) => !fileName || path.endsWith(`/${fileName}`))
+    .flatMap(([, module]) => module.states.map(state => state.name));
+}
 
-const selectedState = states.find(state => state.name === query.get('state'));
-if (selectedState) {
-  window.stateOpening = openState(selectedState);
+Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
+window.gallery = { listStateNames, openState };
+
+if (query.has('state')) {
+  openState(query.get('state'));
 } else {
   root.render(<StateList />);
 }

@@ -7,11 +7,15 @@ import { createStandInServices } from '../standIns';
 import { createLocalStorageEntries } from './localStorageEntries';
 
 // End-to-end tests define previewSettings before the page loads.
-const { apiUrl = import.meta.env.VITE_API_URL, startMs, tokens } = window.previewSettings ?? {};
+const {
+  apiUrl = import.meta.env.VITE_API_URL,
+  clockOffsetMs = 0,
+  tokens,
+} = window.previewSettings ?? {};
 
 const standIns = createStandInServices({
   apiUrl,
-  startMs,
+  startMs: Date.now() + clockOffsetMs,
   storageEntries: createLocalStorageEntries('storage/'),
   secureStorageEntries: createLocalStorageEntries('keychain/'),
 });

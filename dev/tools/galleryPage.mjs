@@ -19,11 +19,6 @@ export const VARIANTS = {
 // Deprecation notices that react-native-web prints for the libraries' own code.
 const LIBRARY_WARNING_PATTERN = /is deprecated|are deprecated|useNativeDriver|Reduced motion/;
 
-export async function listStateNames(page, previewUrl) {
-  await page.goto(`${previewUrl}/gallery.html`);
-  return page.evaluate(() => window.stateNames);
-}
-
 function findOverflowingText() {
   const isInHorizontalScroller = element =>
     element &&
@@ -39,12 +34,12 @@ function findOverflowingText() {
 }
 
 /**
- * Prepares a page for a variant, and returns the function that opens a state in it. That function
- * resolves to the state's problems: console errors, exceptions and horizontal overflow.
+ * Opens the gallery in a variant. `openState` resolves to the state's problems: console errors,
+ * exceptions and horizontal overflow.
  */
-export async function createStateOpener(page, previewUrl, variantName) {
+export async function openGallery(page, previewUrl, variantName) {
   const { viewport, insets, colorScheme, fontScale } = VARIANTS[variantName];
-  let problems = [];
+  const problems = [];
   page.on('pageerror', error => problems.push(error.stack));
   page.on('console', message => {
     if (message.type() === 'error' && !LIBRARY_WARNING_PATTERN.test(message.text())) {
@@ -56,10 +51,17 @@ export async function createStateOpener(page, previewUrl, variantName) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-  return async function openState(stateName) {
-    problems = [];
-    await page.goto(`${previewUrl}/gallery.html?state=${stateName}&fontScale=${fontScale}`);
-    await page.evaluate(() => window.stateOpening).catch(error => problems.push(error.message));
-    return [...new Set([...problems, ...(await page.evaluate(findOverflowingText))])];
+  await page.goto(`${previewUrl}/gallery.html?fontScale=${fontScale}`);
+
+  return {
+    listStateNames: fileName =>
+      page.evaluate(name => window.gallery.listStateNames(name), fileName),
+    async openState(stateName) {
+      await page
+        .evaluate(name => window.gallery.openState(name), stateName)
+        .catch(error => problems.push(error.message));
+      problems.push(...(await page.evaluate(findOverflowingText)));
+      return [...new Set(problems.splice(0))];
+    },
   };
 }

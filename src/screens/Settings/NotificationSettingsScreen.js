@@ -44,6 +44,19 @@ function SettingRow({ name }) {
   );
 }
 
+function PreferenceRow({ name }) {
+  const { t } = useTranslation('settings');
+  const [preferences, setPreferences] = usePreferences();
+  return (
+    <SwitchRow
+      title={t(`switches.${name}.title`)}
+      subtitle={t(`switches.${name}.subtitle`)}
+      isOn={preferences[name]}
+      onChange={isOn => setPreferences({ [name]: isOn })}
+    />
+  );
+}
+
 function PermissionNotice() {
   const { t } = useTranslation('settings');
   const { status, requestPermission, openSettings } = usePermission('notifications');
@@ -72,12 +85,8 @@ export function NotificationSettingsScreen() {
       <SectionHeader title={t('notifications.duringWorkouts')} />
       <Card isList>
         <SettingRow name="hasVoiceCues" />
-        <SwitchRow
-          title={t('switches.autoPause.title')}
-          subtitle={t('switches.autoPause.subtitle')}
-          isOn={preferences.isAutoPauseEnabled}
-          onChange={isAutoPauseEnabled => setPreferences({ isAutoPauseEnabled })}
-        />
+        <PreferenceRow name="isVibrationEnabled" />
+        <PreferenceRow name="isAutoPauseEnabled" />
       </Card>
 
       <SectionHeader title={t('notifications.title')} />
