@@ -37,7 +37,12 @@ export function MainTabs() {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderInErrorBoundary}
     >
-      {renderScreens(Tabs, TAB_NAMES, { ...SCREENS, Territory: { component: TerritoryNavigator } })}
+      {renderScreens(Tabs, TAB_NAMES, {
+        ...SCREENS,
+        Territory: TERRITORY_SCREEN_NAMES.some(name => SCREENS[name]) && {
+          component: TerritoryNavigator,
+        },
+      })}
     </Tabs.Navigator>
   );
 }
