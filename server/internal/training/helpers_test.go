@@ -1,6 +1,7 @@
 package training_test
 
 import (
+	"maps"
 	"net/http"
 	"slices"
 	"testing"
@@ -137,6 +138,31 @@ func (r trainee) moveSession(session generated.Session, date string) generated.M
 	return apitest.Decode[generated.MoveResult](r.Post(getSessionPath(session)+"/move", jsonBody{"date": date}))
 }
 
+// uploadWorkout uploads a treadmill run at 9 km/h that has just ended, with any further fields,
+// and returns its path. The clock then moves on, so that the next workout does not overlap.
+func (r trainee) uploadWorkout(fields jsonBody, durationSec int) string {
+	r.t.Helper()
+	now := r.server.Clock.Now()
+	body := jsonBody{"source": "treadmill", "endedAt": now, "sentAt": now, "elapsedMs": durationSec * 1000, "distanceM": durationSec * 5 / 2}
+	maps.Copy(body, fields)
+	path := "/workouts/" + uuid.NewString()
+	r.Put(path, body).RequireStatus(http.StatusOK)
+	r.server.Clock.Advance(2 * time.Hour)
+	return path
+}
+
+// performSessionOn moves the clock to date, runs that day's session in full and returns the workout's path.
+func (r trainee) performSessionOn(date string) string {
+	r.t.Helper()
+	r.setDate(date)
+	session := r.getSessionOn(date)
+	return r.uploadWorkout(jsonBody{"sessionId": session.ID}, session.RunSec)
+}
+
+func (r trainee) saveFeedback(workoutPath string, feedback jsonBody) {
+	r.Put(workoutPath+"/feedback", feedback).RequireStatus(http.StatusOK)
+}
+
 func (r trainee) pausePlan(body jsonBody) {
 	r.Post("/pauses", body).RequireStatus(http.StatusOK)
 }
@@ -173,10 +199,10 @@ func listTypes(sessions []generated.Session) []string {
 	return types
 }
 
-func listExercises(blocks []generated.SessionBlock, kind generated.SessionBlockKind) []generated.PrescribedExercise {
+func listStrengthExercises(blocks []generated.SessionBlock) []generated.PrescribedExercise {
 	var exercises []generated.PrescribedExercise
 	for _, block := range blocks {
-		if block.Kind == kind {
+		if block.Kind == generated.SessionBlockKindStrength {
 			exercises = append(exercises, *block.Exercises...)
 		}
 	}
@@ -191,4 +217,12 @@ func findEasyPace(t testing.TB, session generated.Session) generated.PaceRange {
 	})
 	require.GreaterOrEqual(t, index, 0, "index of an easy block with a pace")
 	return *session.Blocks[index].Pace
+}
+
+func listStrengthIDs(blocks []generated.SessionBlock) []string {
+	var ids []string
+	for _, exercise := range listStrengthExercises(blocks) {
+		ids = append(ids, exercise.ExerciseID)
+	}
+	return ids
 }
