@@ -16,8 +16,6 @@ import (
 	"stridehold/server/internal/httpapi/generated"
 )
 
-const metersPerLatitudeDegree = 111_195.08
-
 type jsonBody = map[string]any
 
 // trainee is a signed-in runner with the actions that these tests share. By default she trains on
@@ -71,15 +69,8 @@ func (r trainee) setDate(date string) {
 // buildTestUpload returns a test that has just ended, run due north at an even speed.
 func (r trainee) buildTestUpload(testType generated.TestType, distanceM float64) generated.TestUpload {
 	durationSec := map[generated.TestType]int{"5min": 300, "6min": 360}[testType]
-	var fixes generated.Fixes
-	for second := range durationSec + 1 {
-		fixes.OffsetMs = append(fixes.OffsetMs, second*1000)
-		fixes.Latitude = append(fixes.Latitude, 38.7+distanceM*float64(second)/float64(durationSec)/metersPerLatitudeDegree)
-		fixes.Longitude = append(fixes.Longitude, -9.1)
-		fixes.AccuracyM = append(fixes.AccuracyM, 5)
-	}
-	now := r.server.Clock.Now()
-	return generated.TestUpload{Type: testType, EndedAt: now, SentAt: now, Fixes: fixes}
+	run := r.server.BuildStraightRun(apitest.Leg{DurationSec: durationSec, SpeedKmh: distanceM / float64(durationSec) * 3.6})
+	return generated.TestUpload{Type: testType, EndedAt: run.EndedAt, SentAt: run.SentAt, Fixes: *run.Fixes}
 }
 
 func (r trainee) sendTest(upload generated.TestUpload) *apitest.Response {

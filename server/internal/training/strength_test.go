@@ -32,7 +32,7 @@ func TestSessionShowsTheLastResultOfAnExercise(t *testing.T) {
 
 	runner.performCalfRaises(11)
 
-	blocks := runner.getSessionOn("2027-01-05").Blocks
+	blocks := runner.getSessionOn("2027-01-12").Blocks
 	calfRaise := listStrengthExercises(blocks)[slices.Index(listStrengthIDs(blocks), "standing-calf-raise")]
 	assert.Equal(t, &[]int{11, 11, 11}, calfRaise.LastSetAmounts)
 }
@@ -41,10 +41,10 @@ func TestTwoWorkoutsAtTheTopOfTheRangeAdvanceTheChain(t *testing.T) {
 	runner := newTestedTrainee(t)
 
 	runner.performCalfRaises(15)
-	require.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-05").Blocks), "standing-calf-raise")
+	require.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-12").Blocks), "standing-calf-raise")
 
 	runner.performCalfRaises(15)
-	assert.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-05").Blocks), "single-leg-calf-raise")
+	assert.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-12").Blocks), "single-leg-calf-raise")
 }
 
 func TestPainHoldsTheChain(t *testing.T) {
@@ -54,7 +54,7 @@ func TestPainHoldsTheChain(t *testing.T) {
 	runner.performCalfRaises(15)
 	runner.performCalfRaises(15)
 
-	assert.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-05").Blocks), "standing-calf-raise")
+	assert.Contains(t, listStrengthIDs(runner.getSessionOn("2027-01-12").Blocks), "standing-calf-raise")
 }
 
 func TestRoutinesAvoidAPainfulArea(t *testing.T) {
