@@ -1246,7 +1246,7 @@ paths:
     get:
       operationId: getProgress
       tags:
-        - draft
+        - progress
       summary: Get the caller's tests, weekly totals and personal records.
       parameters:
         - $ref: "#/components/parameters/ProgressWeekCount"
@@ -1263,7 +1263,7 @@ paths:
     get:
       operationId: getProgressInsights
       tags:
-        - draft
+        - progress
       summary: Get the advanced charts. Refused with premium_required for a free runner.
       parameters:
         - $ref: "#/components/parameters/ProgressWeekCount"

@@ -2,7 +2,7 @@ paths:
   /progress:
     get:
       operationId: getProgress
-      tags: [draft]
+      tags: [progress]
       summary: Get the caller's tests, weekly totals and personal records.
       parameters:
         - $ref: '#/components/parameters/ProgressWeekCount'
@@ -16,7 +16,7 @@ paths:
   /progress/insights:
     get:
       operationId: getProgressInsights
-      tags: [draft]
+      tags: [progress]
       summary: Get the advanced charts. Refused with premium_required for a free runner.
       parameters:
         - $ref: '#/components/parameters/ProgressWeekCount'

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getExerciseKind } from '../../format/exercise';
-import { createThemedStyles, useTheme, withOpacity } from '../../theme';
+import { createThemedStyles, InkTheme, useTheme } from '../../theme';
 import { FigureDrawing } from './FigureDrawing';
 import { layOutFigure, layOutThumbnail } from './figureLayout';
 
@@ -40,31 +40,33 @@ export const ExerciseFigure = memo(function Figure({ exercise, height = 200 }) {
 });
 
 /**
- * An exercise's end pose on a tinted tile, to lead a list row.
+ * An exercise's end pose on a dark tile, to lead a list row.
  * @type {import('react').FC<{exercise?: Exercise, size?: number}>}
  */
 export const ExerciseThumbnail = memo(function Thumbnail({ exercise, size = 56 }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const legColor = colors.blocks[getExerciseKind(exercise)];
-  const tile = { width: size, height: size, backgroundColor: withOpacity(legColor, 0.16) };
   return (
-    <View aria-hidden style={[styles.thumbnail, tile]}>
+    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
       {exercise?.figure ? (
-        <FigureDrawing layout={layOutThumbnail(exercise.figure.end)} legColor={legColor} />
+        <InkTheme>
+          <FigureDrawing layout={layOutThumbnail(exercise.figure.end)} legColor={legColor} />
+        </InkTheme>
       ) : (
-        <PersonStanding size={size / 2} color={colors.text} />
+        <PersonStanding size={size / 2} color={legColor} />
       )}
     </View>
   );
 });
 
-const useStyles = createThemedStyles(({ radii }) => ({
+const useStyles = createThemedStyles(({ colors, isDark, radii }) => ({
   figure: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
     padding: 2,
     borderRadius: radii.tile,
+    backgroundColor: isDark ? colors.control : colors.ink,
   },
 }));
