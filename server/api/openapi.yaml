@@ -4791,7 +4791,6 @@ components:
             - run
             - strength
             - mobility
-            - lesson
         role:
           type: string
           maxLength: 40
@@ -4944,7 +4943,6 @@ components:
             - run
             - strength
             - mobility
-            - lesson
         role:
           type: string
         zone:

@@ -164,7 +164,7 @@ components:
       description: One block as performed, repeats expanded. A block never reached has equal offsets.
       required: [kind, startOffsetMs, endOffsetMs, plannedDurationSec]
       properties:
-        kind: { type: string, enum: [run, strength, mobility, lesson] }
+        kind: { type: string, enum: [run, strength, mobility] }
         role: { type: string, maxLength: 40, description: The role of the session's block. }
         zone: { type: string, maxLength: 40, description: The effort of the session's block. }
         startOffsetMs: { type: integer, minimum: 0 }
@@ -242,7 +242,7 @@ components:
       type: object
       required: [kind, plannedDurationSec, durationSec]
       properties:
-        kind: { type: string, enum: [run, strength, mobility, lesson] }
+        kind: { type: string, enum: [run, strength, mobility] }
         role: { type: string }
         zone: { type: string }
         plannedDurationSec: { type: integer }

@@ -21,7 +21,6 @@ const (
 	BlockRun      BlockKind = "run"
 	BlockStrength BlockKind = "strength"
 	BlockMobility BlockKind = "mobility"
-	BlockLesson   BlockKind = "lesson"
 )
 
 // Verdict compares a block with its target.

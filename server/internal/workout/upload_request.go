@@ -93,7 +93,7 @@ func validateBlocks(fields fieldErrors, blocks []PerformedBlock) {
 	for index, block := range blocks[:min(len(blocks), maxBlockCount)] {
 		field := fmt.Sprintf("blocks.%d.", index)
 		interval := block.Interval
-		fields.require(slices.Contains([]BlockKind{BlockRun, BlockStrength, BlockMobility, BlockLesson}, block.Kind), field+"kind", "invalid")
+		fields.require(slices.Contains([]BlockKind{BlockRun, BlockStrength, BlockMobility}, block.Kind), field+"kind", "invalid")
 		fields.require(len(block.Role) <= maxLabelBytes, field+"role", "too_long")
 		fields.require(len(block.Zone) <= maxLabelBytes, field+"zone", "too_long")
 		requireRange(fields, field+"endOffsetMs", interval.EndOffsetMs, 0, track.MaxOffsetMs)

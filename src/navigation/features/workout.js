@@ -1,2 +1,10 @@
+import { WorkoutHistoryScreen } from '../../screens/WorkoutHistory/WorkoutHistoryScreen';
+import { WorkoutSummaryScreen } from '../../screens/WorkoutSummary/WorkoutSummaryScreen';
+
 /** @type {import('./index').Feature} */
-export const workoutFeature = { screens: {} };
+export const workoutFeature = {
+  screens: {
+    WorkoutHistory: { component: WorkoutHistoryScreen, path: 'workouts' },
+    WorkoutSummary: { component: WorkoutSummaryScreen, path: 'workouts/:workoutId' },
+  },
+};
