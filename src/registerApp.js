@@ -2,11 +2,15 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../app.json';
 import { App } from './App';
+import { refreshInBackground } from './data/alerts/alertDelivery';
+import { registerHeadlessTask } from './services/native/backgroundFetch';
 
-/** Registers the app that the native project starts. */
-export function registerApp(services) {
-  function Root() {
-    return <App services={services} />;
-  }
-  AppRegistry.registerComponent(appName, () => Root);
+/**
+ * Registers the components and tasks that the native project starts.
+ * @param {import('./services/ServicesContext').Services} services
+ * @param {import('react').ComponentType<{services: object}>} [RootComponent]
+ */
+export function registerApp(services, RootComponent = App) {
+  AppRegistry.registerComponent(appName, () => () => <RootComponent services={services} />);
+  registerHeadlessTask(() => refreshInBackground(services));
 }

@@ -1,26 +1,17 @@
-import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, InkTheme, useTheme, withOpacity } from '../../theme';
 import { getCellAt, getCellBoundary, getCellCenter } from './geometry';
 import { PositionDot } from './markers';
-import { clampZoom, fitCamera, getBounds } from './projection';
+import { getBounds } from './projection';
+import { useCamera } from './useCamera';
 import { useCellLayers } from './useCellLayers';
 import { useLayoutSize } from './useLayoutSize';
 import { useMapRenderer } from './useMapRenderer';
 import { useRouteShapes } from './useRouteShapes';
 
 const EMPTY = [];
-const FIT_OPTIONS = { margin: 44, maxZoom: 14.8 };
-const WORLD_CAMERA = { center: { latitude: 30, longitude: 0 }, zoom: 3 };
-
-/** Keeps the camera's identity while its values are equal, since a new object moves the map. */
-function useFittedCamera(coordinates, frame) {
-  const { center, zoom } =
-    coordinates.length > 0 ? fitCamera(coordinates, frame, FIT_OPTIONS) : WORLD_CAMERA;
-  const { latitude, longitude } = center;
-  return useMemo(() => ({ center: { latitude, longitude }, zoom }), [latitude, longitude, zoom]);
-}
 
 function useOverlayShapes(guideRoute, selectedH3Index) {
   const { colors } = useTheme();
@@ -43,39 +34,24 @@ function useOverlayShapes(guideRoute, selectedH3Index) {
   }, [guideRoute, selectedH3Index, colors]);
 }
 
-function MeasuredMap({
-  ref,
-  size,
-  cells = EMPTY,
-  route = EMPTY,
-  guideRoute = EMPTY,
+function MapLayers({
+  camera,
+  frame,
+  cells,
+  route,
+  guideRoute,
   position,
-  focus,
-  paddingTop: top = 0,
-  paddingBottom: bottom = 0,
   selectedH3Index,
   isInteractive = false,
+  onCameraChange,
   onCellPress,
   onBoundsChange,
 }) {
   const { colors } = useTheme();
   const { Renderer, handleLoad } = useMapRenderer();
-  const [movedCamera, setMovedCamera] = useState(null);
-  const { width, height } = size;
-  const frame = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
-  const fittedCamera = useFittedCamera(
-    focus ?? [...route, ...guideRoute, ...cells.map(cell => getCellCenter(cell.h3Index))],
-    frame,
-  );
-  const camera = movedCamera ?? fittedCamera;
   const { cellShapes, cellLabels } = useCellLayers(cells, camera, frame);
   const overlayShapes = useOverlayShapes(guideRoute, selectedH3Index);
   const routeShapes = useRouteShapes(route, colors.onAccent);
-
-  useImperativeHandle(ref, () => ({
-    showCoordinates: coordinates => setMovedCamera(fitCamera(coordinates, frame, FIT_OPTIONS)),
-    zoomBy: levels => setMovedCamera({ ...camera, zoom: clampZoom(camera.zoom + levels) }),
-  }));
 
   useEffect(() => {
     onBoundsChange?.(getBounds(camera, frame));
@@ -88,11 +64,11 @@ function MeasuredMap({
   return (
     <Renderer
       camera={camera}
-      padding={{ top, bottom }}
+      padding={{ top: frame.top, bottom: frame.bottom }}
       shapes={[...cellShapes, ...overlayShapes, ...routeShapes]}
       markers={[...cellLabels, ...positionMarkers]}
       isInteractive={isInteractive}
-      onCameraChange={setMovedCamera}
+      onCameraChange={onCameraChange}
       onPress={coordinate => onCellPress?.(getCellAt(coordinate))}
       onLoad={handleLoad}
     />
@@ -117,23 +93,55 @@ function MeasuredMap({
  * @param {boolean} [props.isInteractive] Enables pan, zoom and `onCellPress`.
  * @param {(h3Index: string) => void} [props.onCellPress]
  * @param {(bounds: import('./projection').Bounds) => void} [props.onBoundsChange] Must be stable.
- * @param {import('react').Ref<{showCoordinates: (coordinates: Coordinate[]) => void,
- *   zoomBy: (levels: number) => void}>} [props.ref]
+ * @param {import('react').Ref<import('./useCamera').CellMapHandle>} [props.ref]
  * @typedef {import('./projection').Coordinate} Coordinate
  */
-export function CellMap({ label, style, ...mapProps }) {
+export function CellMap({
+  ref,
+  label,
+  cells = EMPTY,
+  route = EMPTY,
+  guideRoute = EMPTY,
+  focus,
+  paddingTop = 0,
+  paddingBottom = 0,
+  style,
+  ...layerProps
+}) {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
+  const frame = useMemo(
+    () => size && { ...size, top: paddingTop, bottom: paddingBottom },
+    [size, paddingTop, paddingBottom],
+  );
+  const [camera, setCamera] = useCamera(
+    ref,
+    focus ?? [...route, ...guideRoute, ...cells.map(cell => getCellCenter(cell.h3Index))],
+    frame,
+  );
+
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       testID="cell-map"
-      style={[styles.map, !mapProps.isInteractive && styles.inert, style]}
+      style={[styles.map, !layerProps.isInteractive && styles.inert, style]}
       onLayout={handleLayout}
     >
-      <InkTheme>{size ? <MeasuredMap size={size} {...mapProps} /> : null}</InkTheme>
+      <InkTheme>
+        {frame ? (
+          <MapLayers
+            camera={camera}
+            frame={frame}
+            cells={cells}
+            route={route}
+            guideRoute={guideRoute}
+            onCameraChange={setCamera}
+            {...layerProps}
+          />
+        ) : null}
+      </InkTheme>
     </View>
   );
 }

@@ -1,11 +1,18 @@
 /** @typedef {'alerts' | 'fading' | 'training' | 'workout'} NotificationChannel */
 
 /**
+ * @typedef {object} NotificationTarget What a tap opens.
+ * @property {string} screen
+ * @property {object} [params]
+ * @property {string} [alertId] The alert that the tap marks as read.
+ */
+
+/**
  * @typedef {object} Notification
  * @property {string} id Showing the same id again replaces the notification.
  * @property {string} title
  * @property {string} body
- * @property {{screen: string, params?: object}} [target] The root route that a tap opens.
+ * @property {NotificationTarget} [target]
  */
 
 /**
@@ -15,7 +22,7 @@
  *   Promise<void>} replaceScheduled Replaces every pending notification of `channel`. Entries in
  *   the past are skipped, and only the earliest 16 are kept.
  * @property {() => Promise<void>} cancelAll Removes shown and pending notifications.
- * @property {(handler: (target: {screen: string, params?: object}) => void) => () => void} onPress
+ * @property {(handler: (target: NotificationTarget) => void) => () => void} onPress
  *   A tap that happened before the subscription, such as the one that launched the app, is
  *   delivered on subscribing. Returns the function that unsubscribes.
  */
