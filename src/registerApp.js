@@ -8,9 +8,8 @@ import { registerHeadlessTask } from './services/native/backgroundFetch';
 /**
  * Registers the components and tasks that the native project starts.
  * @param {import('./services/ServicesContext').Services} services
- * @param {import('react').ComponentType<{services: object}>} [RootComponent]
  */
-export function registerApp(services, RootComponent = App) {
-  AppRegistry.registerComponent(appName, () => () => <RootComponent services={services} />);
+export function registerApp(services) {
+  AppRegistry.registerComponent(appName, () => () => <App services={services} />);
   registerHeadlessTask(() => refreshInBackground(services));
 }

@@ -4,7 +4,8 @@ import { GridMap } from '../../src/components/map/GridMap';
 import { useTheme } from '../../src/theme';
 import { getCornerCoordinate } from './streetGrid';
 
-const EXTENT = 26;
+const EXTENT = 64;
+const RIVER_ROW = -28;
 const AVENUE_INTERVAL = 4;
 const MIN_STREET_ZOOM = 13;
 // [column, row, width, height] in blocks.
@@ -44,7 +45,7 @@ function createStreets(isIncluded, strokeColor, strokeWidth) {
 
 function createRiver(color) {
   const columns = Array.from({ length: 41 }, (_, index) => (index - 20) * 4);
-  const northBank = columns.map(column => [column, -EXTENT - 1 + Math.sin(column / 9)]);
+  const northBank = columns.map(column => [column, RIVER_ROW + Math.sin(column / 9)]);
   const southBank = northBank.map(([column, row]) => [column, row - 9]).reverse();
   return createArea('river', [...northBank, ...southBank], color);
 }

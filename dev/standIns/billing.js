@@ -13,6 +13,8 @@ function createPurchase(planId) {
   return { planId, receipt: `dev:${planId}:${createUuid()}` };
 }
 
+export const STORE_ANSWERS = ['success', 'failure', 'cancellation', 'unavailable'];
+
 /** Purchases succeed, and the store account owns a lifetime purchase, until told otherwise. */
 export function createStandInBilling() {
   let answer = 'success';

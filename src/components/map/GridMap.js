@@ -41,7 +41,7 @@ function GridLayers({ camera, frame, shapes, markers }) {
   const origin = toScreen(anchor.center);
 
   return (
-    <View style={styles.layers}>
+    <View aria-hidden style={styles.layers}>
       <Svg width={frame.width} height={frame.height}>
         <G transform={`translate(${origin.left} ${origin.top}) scale(${scale})`}>
           {shapes.map(shape => (

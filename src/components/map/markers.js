@@ -15,14 +15,22 @@ export function PositionDot() {
 
 export function DaysLeftLabel({ daysLeft }) {
   const { t } = useTranslation('territory');
+  const styles = useStyles();
   return (
-    <Text variant="micro" color="warning">
+    <Text variant="micro" color="warning" style={styles.label}>
       {daysLeft === 0 ? t('cellLabel.today') : t('cellLabel.days', { count: daysLeft })}
     </Text>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
+  label: {
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: withOpacity(colors.ink, 0.85),
+  },
   halo: {
     padding: 7,
     borderRadius: radii.pill,

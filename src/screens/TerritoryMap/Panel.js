@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
 import { Hexagon } from '../../components/Hexagon';

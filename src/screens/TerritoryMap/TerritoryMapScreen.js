@@ -37,7 +37,7 @@ export function TerritoryMapScreen({ navigation, route }) {
   const isAtRiskOnly = Boolean(route.params?.showAtRisk);
   const data = useTerritoryMap({ isAtRiskOnly, hasRivals });
   const { territory, guideRoute } = data;
-  const { map, focus } = useMapCamera({ territory, guideRoute, position, h3Index, isAtRiskOnly });
+  const { map, focus } = useMapCamera({ data, position, h3Index, isAtRiskOnly });
   const isOverviewShown = territory && !data.keepAlive && !h3Index && !isAtRiskOnly;
 
   function handleCellPress(pressedIndex) {
