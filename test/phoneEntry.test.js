@@ -6,6 +6,10 @@ import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
+  default: { addMenuItem: jest.fn() },
+}));
+
 function bootEntry(loadEntry) {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockReturnValue('');
   loadEntry();

@@ -58,9 +58,11 @@ describe('tiles', () => {
 });
 
 describe('the grid', () => {
-  function renderGrid(props) {
+  async function renderGrid(props) {
     renderMap({ isInteractive: true, ...props }, { googleMapsApiKey: '' });
     fireEvent(screen.getByTestId('grid-map'), 'layout', LAYOUT_EVENT);
+    // GestureDetector installs new handlers in a later task.
+    await act(() => new Promise(setImmediate));
   }
 
   function fireGesture(testId, ...updates) {
@@ -68,26 +70,26 @@ describe('the grid', () => {
     act(() => fireGestureHandler(getByGestureTestId(testId), events));
   }
 
-  test('a tap at the centre selects the cell under the camera', () => {
+  test('a tap at the centre selects the cell under the camera', async () => {
     const onCellPress = jest.fn();
-    renderGrid({ onCellPress });
+    await renderGrid({ onCellPress });
     fireGesture('map-tap', { state: State.ACTIVE, x: 200, y: 300 });
     expect(onCellPress).toHaveBeenCalledWith(getCellAt(POSITION));
   });
 
-  test('dragging right by its width shows what was to the west', () => {
+  test('dragging right by its width shows what was to the west', async () => {
     const onBoundsChange = jest.fn();
-    renderGrid({ onBoundsChange });
+    await renderGrid({ onBoundsChange });
     const [before] = onBoundsChange.mock.lastCall;
     fireGesture('map-pan', { state: State.ACTIVE, translationX: 0 }, { translationX: 400 });
     expect(onBoundsChange.mock.lastCall[0].east).toBeCloseTo(before.west, 6);
   });
 
-  test('pinching to twice the size halves the visible width', () => {
+  test('pinching to twice the size halves the visible width', async () => {
     const onBoundsChange = jest.fn();
     const getWidth = () =>
       onBoundsChange.mock.lastCall[0].east - onBoundsChange.mock.lastCall[0].west;
-    renderGrid({ onBoundsChange });
+    await renderGrid({ onBoundsChange });
     const widthBefore = getWidth();
     fireGesture('map-pinch', { state: State.ACTIVE, scale: 1 }, { scale: 2 });
     expect(getWidth()).toBeCloseTo(widthBefore / 2, 6);
