@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeepAliveCard } from '../../components/KeepAliveCard';
+import { MonthOutlineCard } from '../../components/MonthOutlineCard';
+import { QueryPlaceholder } from '../../components/QueryView';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { useGetHomeQuery } from '../../data/api/plan';
+import { formatWeekKind } from '../../format/plan';
+import { createThemedStyles } from '../../theme';
+import { HomeHero } from './HomeHero';
+import { PromptCard } from './PromptCard';
+import { Shortcuts } from './Shortcuts';
+import { StreakCard } from './StreakCard';
+import { TrainingTools } from './TrainingTools';
+import { usePrefetchSessions } from './usePrefetchSessions';
+import { WeekList } from './WeekList';
+import { WeekStrip } from './WeekStrip';
+
+const MAX_PROMPT_COUNT = 2;
+
+function formatCaption({ plan, state, nextSession }, t) {
+  return [
+    t('month', { monthIndex: plan.monthIndex }),
+    t(`goals.${plan.goal}`),
+    state === 'active' && nextSession && formatWeekKind(nextSession),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <Skeleton height={68} radius="row" />
+      <Skeleton height={290} radius="hero" />
+      <SkeletonRows count={3} />
+    </>
+  );
+}
+
+function HomeContent({ home }) {
+  const styles = useStyles();
+  const hasWeek = home.state === 'active' || home.week.sessions.length > 0;
+
+  return (
+    <>
+      <OfflineBanner />
+      {hasWeek ? <WeekStrip week={home.week} today={home.today} /> : null}
+      <HomeHero home={home} />
+      {home.prompts.slice(0, MAX_PROMPT_COUNT).map(prompt => (
+        <PromptCard key={prompt.kind} prompt={prompt} />
+      ))}
+      {home.lockedMonth ? <MonthOutlineCard outline={home.lockedMonth} /> : null}
+      <View style={styles.tiles}>
+        <KeepAliveCard style={styles.tile} />
+        <StreakCard home={home} style={styles.tile} />
+      </View>
+      {hasWeek ? <WeekList week={home.week} today={home.today} /> : null}
+      <Shortcuts hasPlan={Boolean(home.plan)} />
+      <TrainingTools state={home.state} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation('plan');
+  const query = useGetHomeQuery();
+  const home = query.currentData;
+  usePrefetchSessions(home);
+
+  return (
+    <Screen onRefresh={query.refetch}>
+      <TabHeader
+        title={t('home.title')}
+        caption={home?.plan ? formatCaption(home, t) : undefined}
+      />
+      {home ? (
+        <HomeContent home={home} />
+      ) : (
+        <>
+          <QueryPlaceholder query={query} skeleton={<HomeSkeleton />} />
+          {/* A run can be recorded without the server. */}
+          {query.error ? <Shortcuts hasPlan={false} /> : null}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 240 },
+}));

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Pill } from '../../components/Pill';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useStartSession } from '../../components/useStartSession';
+import { WorkoutBars } from '../../components/WorkoutBars';
+import { useUnits } from '../../data/useCurrentUser';
+import { formatNumber } from '../../format/number';
+import { addCalendarDays } from '../../format/plan';
+import { buildSessionBars, formatSessionTitle } from '../../format/session';
+import { formatDate } from '../../format/time';
+import { createThemedStyles, useTheme } from '../../theme';
+
+/** Returns the middle pace of the session's main effort, if that has a pace. */
+function findTargetPace(blocks) {
+  const mainBlocks = blocks.filter(block => block.role === 'main' || block.role === 'work');
+  const pace = mainBlocks.find(block => block.kind === 'run')?.pace;
+  return pace && (pace.slowSecPerKm + pace.fastSecPerKm) / 2;
+}
+
+function SessionStats({ session }) {
+  const { t } = useTranslation('plan');
+  const units = useUnits();
+  const paceSecPerKm = findTargetPace(session.blocks);
+  const strength = session.blocks.find(block => block.kind === 'strength');
+  const distanceM = session.blocks.find(block => block.distanceM)?.distanceM ?? session.distanceM;
+
+  return (
+    <StatRow>
+      <Stat
+        label={t('home.next.time')}
+        unit={t('units.minutes')}
+        value={formatNumber(session.durationSec / 60)}
+      />
+      {paceSecPerKm ? (
+        <Stat
+          label={t('home.next.target')}
+          unit={units.paceUnit}
+          value={units.formatPace(paceSecPerKm)}
+        />
+      ) : null}
+      {distanceM > 0 ? (
+        <Stat
+          label={t('home.next.distance')}
+          unit={units.distanceUnit}
+          value={units.formatDistance(distanceM, 1)}
+        />
+      ) : null}
+      {strength && !paceSecPerKm ? (
+        <Stat label={t('home.next.exercises')} value={formatNumber(strength.exercises.length)} />
+      ) : null}
+    </StatRow>
+  );
+}
+
+function formatOverline(date, today, t) {
+  if (date === today) {
+    return t('home.next.today');
+  }
+  return date === addCalendarDays(today, 1)
+    ? t('home.next.tomorrow')
+    : t('home.next.later', { date: formatDate(date, 'weekdayDayMonth') });
+}
+
+/**
+ * The content of Home's hero while a session is ahead. Only today's session starts from here.
+ * @param {{home: import('../../data/generated/schema').Home}} props
+ */
+export function NextSessionCard({ home: { nextSession: session, today, week } }) {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const startButton = useStartSession(session);
+
+  const isToday = session.scheduledDate === today;
+  const isDoneToday = week.sessions.some(
+    each => each.scheduledDate === today && each.status === 'done',
+  );
+  const openSession = () => navigation.navigate('SessionDetail', { sessionId: session.id });
+
+  return (
+    <>
+      {isToday ? null : (
+        <Pill
+          icon={isDoneToday ? CircleCheck : Moon}
+          tone={isDoneToday ? 'success' : 'neutral'}
+          label={t(isDoneToday ? 'home.next.doneToday' : 'home.next.restToday')}
+        />
+      )}
+      <Touchable onPress={openSession} style={styles.summary}>
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <Text variant="overline" color="textSecondary">
+              {formatOverline(session.scheduledDate, today, t)}
+            </Text>
+            <Text variant="subtitle">{formatSessionTitle(session)}</Text>
+          </View>
+          <ChevronRight size={20} color={colors.textSecondary} />
+        </View>
+        <WorkoutBars bars={buildSessionBars(session.blocks)} />
+        <SessionStats session={session} />
+      </Touchable>
+      {isToday ? (
+        <Button {...startButton} />
+      ) : (
+        <Button variant="secondary" title={t('home.next.view')} onPress={openSession} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { PageTitle } from '../../components/PageTitle';
+import { PlanQueryView } from '../../components/PlanQueryView';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SessionRow } from '../../components/SessionRow';
+import { Skeleton } from '../../components/Skeleton';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { useGetCurrentPlanQuery, useGetPlanQuery } from '../../data/api/plan';
+import { formatNumber } from '../../format/number';
+import { formatDateRange, formatWeekKind } from '../../format/plan';
+import { formatReasons } from '../../format/session';
+import { formatDuration } from '../../format/time';
+import { createThemedStyles } from '../../theme';
+import { MonthCalendar } from './MonthCalendar';
+import { listMonthWeeks } from './monthWeeks';
+
+function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } }) {
+  const { t } = useTranslation('plan');
+
+  return (
+    <HeroCard>
+      <StatRow>
+        <Stat
+          label={t('monthView.sessions')}
+          value={t('monthView.sessionCount', { doneCount, plannedCount })}
+        />
+        <Stat
+          label={t('monthView.weeklyVolume')}
+          unit={t('units.minutes')}
+          value={formatNumber(weeklyRunSec / 60)}
+        />
+      </StatRow>
+      <ProgressBar fraction={doneCount / (plannedCount || 1)} label={t('monthView.progress')} />
+      {status === 'active' ? (
+        <Text variant="caption" color="textSecondary">
+          {t('monthView.growthHint')}
+        </Text>
+      ) : null}
+    </HeroCard>
+  );
+}
+
+function MonthWeek({ week: { planDates, sessions, runSec }, today }) {
+  const styles = useStyles();
+  // A calendar week can straddle two phases; its longest run tells which one prevails.
+  const longest = sessions.reduce((best, each) => (each.runSec > best.runSec ? each : best));
+  const note = [formatWeekKind(longest), runSec > 0 && formatDuration(runSec)];
+
+  return (
+    <View style={styles.week}>
+      <SectionHeader
+        title={formatDateRange(planDates[0], planDates.at(-1))}
+        note={note.filter(Boolean).join(' · ')}
+      />
+      {sessions.map(session => (
+        <SessionRow key={session.id} session={session} isToday={session.scheduledDate === today} />
+      ))}
+    </View>
+  );
+}
+
+function MonthContent({ plan }) {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const weeks = listMonthWeeks(plan);
+  const explanation = formatReasons(plan.reasons);
+
+  return (
+    <>
+      <PageTitle
+        overline={`${t(`goals.${plan.goal}`)} · ${formatDateRange(plan.startDate, plan.endDate)}`}
+        title={t('month', { monthIndex: plan.monthIndex })}
+      />
+      <MonthSummary plan={plan} />
+      {explanation ? <Notice icon={Info} message={explanation} /> : null}
+      <MonthCalendar weeks={weeks} today={plan.today} />
+      {weeks
+        .filter(week => week.sessions.length > 0)
+        .map(week => (
+          <MonthWeek key={week.dates[0]} week={week} today={plan.today} />
+        ))}
+      {plan.sessions.length === 0 ? (
+        <Text color="textSecondary">{t('monthView.empty')}</Text>
+      ) : null}
+      <Button
+        variant="link"
+        icon={ChartColumn}
+        title={t('monthView.season')}
+        onPress={() => navigation.navigate('SeasonOverview')}
+      />
+    </>
+  );
+}
+
+function MonthSkeleton() {
+  return (
+    <>
+      <Skeleton height={54} width="60%" radius="tile" />
+      <Skeleton height={160} radius="hero" />
+      <Skeleton height={330} />
+    </>
+  );
+}
+
+export function MonthScreen() {
+  const { t } = useTranslation('plan');
+  const [planId, setPlanId] = useState(null);
+  const currentQuery = useGetCurrentPlanQuery();
+  const otherQuery = useGetPlanQuery({ planId }, { skip: planId === null });
+
+  const query = planId === null ? currentQuery : otherQuery;
+  const { previousPlanId, nextPlanId } = query.currentData ?? {};
+
+  const header = (
+    <TopBar>
+      {previousPlanId || nextPlanId ? (
+        <>
+          <IconButton
+            icon={ArrowLeft}
+            label={t('monthView.previous')}
+            isDisabled={!previousPlanId}
+            onPress={() => setPlanId(previousPlanId)}
+          />
+          <IconButton
+            icon={ArrowRight}
+            label={t('monthView.next')}
+            isDisabled={!nextPlanId}
+            onPress={() => setPlanId(nextPlanId)}
+          />
+        </>
+      ) : null}
+    </TopBar>
+  );
+
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      <PlanQueryView query={query} skeleton={<MonthSkeleton />}>
+        {plan => <MonthContent plan={plan} />}
+      </PlanQueryView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ week: { gap: spacing.sm } }));
