@@ -7,6 +7,7 @@ import { App } from '../../src/App';
 import { getAppStore } from '../../src/data/store';
 import { createMemoryServices } from '../api/createMemoryServices';
 import { createPlayTools } from '../gallery/playTools';
+import { reportMissingTranslations } from '../reportMissingTranslations';
 
 const modulesByPath = import.meta.glob('../gallery/states/*.js', { eager: true });
 const modules = Object.values(modulesByPath);
@@ -60,6 +61,7 @@ function listStateNames(fileName = '') {
 }
 
 Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
+reportMissingTranslations(console.error);
 window.gallery = { listStateNames, openState };
 
 if (query.has('state')) {

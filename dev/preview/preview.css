@@ -68,3 +68,11 @@ body,
 svg {
   flex-shrink: 0;
 }
+
+/* react-native-web ignores thumbColor while a switch is on, and focuses a modal's backdrop. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background: #fff !important;
+}
+[aria-hidden]:focus {
+  outline: none;
+}

@@ -8,16 +8,24 @@ import { Touchable } from './Touchable';
  * @param {{label: string, isSelected: boolean, onPress: () => void}} props Other props go to
  *   Touchable.
  */
-export function Chip({ label, isSelected, style, ...touchableProps }) {
+export function Chip({ label, isSelected, isCompact = false, style, ...touchableProps }) {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selectedChip, style]}
+      style={[
+        styles.chip,
+        isCompact && styles.compactChip,
+        isSelected && styles.selectedChip,
+        style,
+      ]}
       {...touchableProps}
     >
-      <Text variant="bodyStrong" color={isSelected ? 'onAccent' : 'text'}>
+      <Text
+        variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+        color={isSelected ? 'onAccent' : 'text'}
+      >
         {label}
       </Text>
     </Touchable>
@@ -35,7 +43,7 @@ export function ChipGroup({ label, children }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
@@ -45,5 +53,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.track,
   },
+  compactChip: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
   selectedChip: { backgroundColor: colors.accent },
 }));

@@ -45,6 +45,8 @@ function createAppStore(services) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),
+    // The default waits for an animation frame, and there is none while the screen is locked.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   function handleUserChange(userId) {

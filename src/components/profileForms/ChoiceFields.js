@@ -2,7 +2,7 @@ import { Chip, ChipGroup } from '../Chip';
 import { Field } from '../Field';
 import { SegmentedControl } from '../SegmentedControl';
 
-/** @typedef {{value: unknown, label: string, isDisabled?: boolean}} Option */
+/** @typedef {{value: unknown, label: string, isDisabled?: boolean, isCompact?: boolean}} Option */
 
 /** @param {{label: string, options: Option[], value: unknown, onChange: Function}} props */
 export function SegmentedField({ label, hint, error, ...controlProps }) {
@@ -23,6 +23,7 @@ export function SingleChoiceField({ label, hint, error, options, value, onChange
             key={option.value}
             role="radio"
             label={option.label}
+            isCompact={option.isCompact}
             isSelected={option.value === value}
             isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}
@@ -50,6 +51,7 @@ export function MultipleChoiceField({ label, hint, error, options, value, onChan
           <Chip
             key={option.value}
             label={option.label}
+            isCompact={option.isCompact}
             isSelected={value.includes(option.value)}
             onPress={() => toggleValue(option.value)}
           />

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,19 +29,22 @@ export function ProfileForm({ frame, form, title, subtitle, notice, onSave, chil
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  const isSavingRef = useRef(false);
+  const [saveCount, setSaveCount] = useState(0);
   const { isDirty, isSubmitting } = form.formState;
+  const handleSaved = useEffectEvent(frame.onSaved);
 
-  // onSaved leaves the screen before React has rendered the form as clean.
-  usePreventRemove(isDirty, ({ data: { action } }) =>
-    isSavingRef.current ? navigation.dispatch(action) : setBlockedAction(action),
-  );
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+
+  // The screen is left only after a render with the clean form and the updated profile.
+  useEffect(() => {
+    if (saveCount > 0) {
+      handleSaved();
+    }
+  }, [saveCount]);
 
   const handleSubmit = createSubmitHandler(form, onSave, (_, values) => {
     form.reset(values);
-    isSavingRef.current = true;
-    frame.onSaved();
-    isSavingRef.current = false;
+    setSaveCount(saveCount + 1);
   });
 
   return (

@@ -13,7 +13,7 @@ const EQUIPMENT = ['band', 'weight'];
 const SUGGESTED_WEEK = { trainingWeekdays: [2, 4, 6], longRunWeekday: 6, equipment: [] };
 
 function toWeekdayOption(value) {
-  return { value, label: formatWeekday(value, 'shortWeekday') };
+  return { value, label: formatWeekday(value, 'shortWeekday'), isCompact: true };
 }
 
 function MinutesField({ form, name }) {

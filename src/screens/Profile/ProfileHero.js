@@ -20,6 +20,8 @@ import { formatDate } from '../../format/time';
 import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, useTheme } from '../../theme';
 
+const LONG_NAME_LENGTH = 12;
+
 function PhotoSheet({ isVisible, onClose }) {
   const { t } = useTranslation('settings');
   const { photoPicker } = useServices();
@@ -82,7 +84,10 @@ export function ProfileHero() {
             </View>
           </Touchable>
           <View style={styles.names}>
-            <Text variant="subtitle" role="heading">
+            <Text
+              variant={user.displayName.length > LONG_NAME_LENGTH ? 'heading' : 'subtitle'}
+              role="heading"
+            >
               {user.displayName}
             </Text>
             <Text variant="caption" color="textSecondary">
