@@ -1,7 +1,13 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import axeCore from 'axe-core';
+import YAML from 'yaml';
 import { openGallery } from '../dev/tools/galleryPage.mjs';
+import { createContractValidator } from '../test/contract.js';
+
+const findContractViolations = createContractValidator(
+  YAML.parse(readFileSync('server/api/openapi.yaml', 'utf8')),
+);
 
 // Between them these cover both colour schemes, the smallest screen and the largest text.
 const VARIANT_NAMES = ['large-text', 'small-dark'];
@@ -28,6 +34,8 @@ for (const fileName of readdirSync('dev/gallery/states')) {
       for (const stateName of await gallery.listStateNames(fileName)) {
         const stateProblems = await gallery.openState(stateName);
         stateProblems.push(...(await page.evaluate(findAccessibilityViolations)));
+        const exchanges = await page.evaluate(() => window.gallery.exchanges);
+        stateProblems.push(...new Set(exchanges.flatMap(findContractViolations)));
         problems.push(...stateProblems.map(problem => `${stateName}: ${problem}`));
       }
 

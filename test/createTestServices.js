@@ -1,9 +1,11 @@
 import { cleanup } from '@testing-library/react-native';
 import { createMemoryServices } from '../dev/api/createMemoryServices';
+import contract from '../server/api/openapi.yaml';
 import { baseApi } from '../src/data/baseApi';
 import { getAppStore } from '../src/data/store';
-import { findContractViolations } from './contract';
+import { createContractValidator } from './contract';
 
+const findContractViolations = createContractValidator(contract);
 const activeEnvironments = [];
 
 afterEach(() => {

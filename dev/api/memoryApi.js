@@ -34,7 +34,7 @@ export function findRoute(routes, method, path) {
 }
 
 /** Returns the HTTP status and body of a record that is not a function. */
-export function toResponse(record) {
+function toResponse(record) {
   if (record instanceof ErrorRecord) {
     return { status: record.status, data: record.body };
   }

@@ -40,6 +40,7 @@ async function openState(name) {
     user,
     isSignedOut,
   });
+  window.gallery.exchanges = api.exchanges;
   await prepare?.(services);
   const { store, restoration } = getAppStore(services);
   await restoration;
