@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import axeCore from 'axe-core';
 import YAML from 'yaml';
 import { openGallery } from '../dev/tools/galleryPage.mjs';
-import { createContractValidator } from '../test/contract.js';
+import { createContractValidator } from '../test/contract.mjs';
 
 const findContractViolations = createContractValidator(
   YAML.parse(readFileSync('server/api/openapi.yaml', 'utf8')),

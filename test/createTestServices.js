@@ -3,7 +3,7 @@ import { createMemoryServices } from '../dev/api/createMemoryServices';
 import contract from '../server/api/openapi.yaml';
 import { baseApi } from '../src/data/baseApi';
 import { getAppStore } from '../src/data/store';
-import { createContractValidator } from './contract';
+import { createContractValidator } from './contract.mjs';
 
 const findContractViolations = createContractValidator(contract);
 const activeEnvironments = [];

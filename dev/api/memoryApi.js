@@ -1,5 +1,6 @@
 // An in-memory stand-in for the HTTP API. It stores and returns records and holds no product rule.
 import { AxiosError } from 'axios';
+import { findRoute } from './findRoute.mjs';
 
 /**
  * Records by route, such as `GET /sessions/{sessionId}`. A record is a response body, `null` for
@@ -24,13 +25,6 @@ class ErrorRecord {
 /** A failure in the API's error shape; the default is a server error. */
 export function buildErrorRecord(status = 500, code = 'internal_error', details = {}) {
   return new ErrorRecord(status, { code, message: code, ...details });
-}
-
-/** Returns the route that matches a request, preferring a literal path to a template. */
-export function findRoute(routes, method, path) {
-  const literalRoute = `${method} ${path}`;
-  const isMatch = route => new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(literalRoute);
-  return routes.includes(literalRoute) ? literalRoute : routes.find(isMatch);
 }
 
 /** Returns the HTTP status and body of a record that is not a function. */

@@ -1,7 +1,7 @@
 // Validates the in-memory API's traffic against the server's OpenAPI file.
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
-import { findRoute } from '../dev/api/memoryApi';
+import { findRoute } from '../dev/api/findRoute.mjs';
 
 function indexOperations(contract) {
   return Object.fromEntries(
