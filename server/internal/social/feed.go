@@ -45,7 +45,7 @@ type Post struct {
 }
 
 // selectPosts returns the query for the visible posts among the ids that candidateQuery selects,
-// newest first.
+// newest first. The array forces primary key lookups; for a join the planner may scan every post.
 func selectPosts(candidateQuery string) string {
 	return `
 		SELECT posts.id, posts.text, posts.visibility, posts.created_at, posts.user_id = $1 AS is_own,
@@ -55,13 +55,12 @@ func selectPosts(candidateQuery string) string {
 			(SELECT true FROM likes WHERE post_id = posts.id AND likes.user_id = $1) AS is_liked,
 			(SELECT count(*) FROM comments WHERE post_id = posts.id AND ` + isCommentVisible + `) AS comment_count,
 			` + sharedWorkoutColumns + `, ` + badge.AwardColumns + `
-		FROM (` + candidateQuery + `) AS candidate
-		JOIN posts ON posts.id = candidate.id
+		FROM posts
 		JOIN users AS author ON author.id = posts.user_id
 		LEFT JOIN workouts ON workouts.id = posts.workout_id
 		LEFT JOIN badge_awards ON badge_awards.id = posts.badge_award_id
 		LEFT JOIN badges ON badges.code = badge_awards.badge_code
-		WHERE ` + isPostVisible + `
+		WHERE posts.id = ANY (ARRAY(` + candidateQuery + `)) AND ` + isPostVisible + `
 		ORDER BY posts.created_at DESC, posts.id DESC`
 }
 
