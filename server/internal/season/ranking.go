@@ -65,7 +65,7 @@ type rankingScope struct {
 func newRankingScope(season Season, isFriendsOnly bool) rankingScope {
 	if isFriendsOnly {
 		return rankingScope{
-			condition: "entry.month = $2 AND entry.user_id IN (SELECT $1::uuid UNION ALL " + relationship.SelectFriendIDs("$1") + ")",
+			condition: "entry.month = $2 AND entry.user_id = ANY ($1::uuid || ARRAY(" + relationship.SelectFriendIDs("$1") + "))",
 			key:       season.Month,
 			finalRank: "NULL::integer",
 		}
