@@ -2659,6 +2659,7 @@ components:
         - type
         - distanceM
         - durationSec
+        - runDurationSec
         - capturedCellCount
         - setCount
         - cells
@@ -2673,6 +2674,9 @@ components:
           type: integer
         durationSec:
           type: integer
+        runDurationSec:
+          type: integer
+          description: The part of durationSec spent running.
         capturedCellCount:
           type: integer
         setCount:

@@ -31,7 +31,12 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /post-drafts/{subject}/{subjectId}:
     parameters:
-      - { name: subject, in: path, required: true, schema: { $ref: '#/components/schemas/PostSubject' } }
+      - {
+          name: subject,
+          in: path,
+          required: true,
+          schema: { $ref: '#/components/schemas/PostSubject' },
+        }
       - { name: subjectId, in: path, required: true, schema: { type: string, format: uuid } }
     get:
       operationId: getPostDraft
@@ -144,12 +149,14 @@ components:
     SharedWorkout:
       type: object
       description: The part of a workout that others may see. route and cells omit both ends.
-      required: [id, type, distanceM, durationSec, capturedCellCount, setCount, cells]
+      required:
+        [id, type, distanceM, durationSec, runDurationSec, capturedCellCount, setCount, cells]
       properties:
         id: { type: string, format: uuid }
         type: { type: string, description: 'A session type, or freeRun.' }
         distanceM: { type: integer }
         durationSec: { type: integer }
+        runDurationSec: { type: integer, description: The part of durationSec spent running. }
         capturedCellCount: { type: integer }
         setCount: { type: integer }
         route: { type: string, description: Encoded polyline. }

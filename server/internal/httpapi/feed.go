@@ -152,6 +152,7 @@ func toSharedWorkout(workout social.SharedWorkout) *generated.SharedWorkout {
 		Type:              workout.Type,
 		DistanceM:         workout.DistanceM,
 		DurationSec:       workout.DurationSec,
+		RunDurationSec:    workout.RunDurationSec,
 		CapturedCellCount: workout.CapturedCellCount,
 		SetCount:          workout.StrengthSetCount,
 		Route:             omitZero(workout.SharedRoute),

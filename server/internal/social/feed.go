@@ -18,6 +18,7 @@ type SharedWorkout struct {
 	Type              string
 	DistanceM         int
 	DurationSec       int
+	RunDurationSec    int
 	CapturedCellCount int
 	StrengthSetCount  int
 	SharedRoute       string
@@ -25,7 +26,7 @@ type SharedWorkout struct {
 }
 
 const sharedWorkoutColumns = `
-	workouts.id AS workout_id, workouts.type, workouts.distance_m, workouts.duration_sec,
+	workouts.id AS workout_id, workouts.type, workouts.distance_m, workouts.duration_sec, workouts.run_duration_sec,
 	workouts.captured_count + workouts.retaken_count AS captured_cell_count,
 	workouts.strength_set_count, workouts.shared_route, workouts.shared_cells`
 
