@@ -7,12 +7,8 @@ import { App } from '../../src/App';
 import { getAppStore } from '../../src/data/store';
 import { createMemoryServices } from '../api/createMemoryServices';
 import { createPlayTools } from '../gallery/playTools';
+import { defaultRecords, listStateNames, states } from '../gallery/registry';
 import { reportMissingTranslations } from '../reportMissingTranslations';
-
-const modulesByPath = import.meta.glob('../gallery/states/*.js', { eager: true });
-const modules = Object.values(modulesByPath);
-const states = modules.flatMap(module => module.states);
-const defaultRecords = Object.assign({}, ...modules.map(module => module.defaultRecords));
 
 const query = new URLSearchParams(location.search);
 const root = createRoot(document.getElementById('root'));
@@ -53,12 +49,6 @@ async function openState(name) {
   await play?.({ ...tools, api, services, store });
   await document.fonts.ready;
   await tools.waitForIdle();
-}
-
-function listStateNames(fileName = '') {
-  return Object.entries(modulesByPath)
-    .filter(([path]) => !fileName || path.endsWith(`/${fileName}`))
-    .flatMap(([, module]) => module.states.map(state => state.name));
 }
 
 Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);

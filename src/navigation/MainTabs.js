@@ -39,7 +39,7 @@ export function MainTabs() {
     >
       {renderScreens(Tabs, TAB_NAMES, {
         ...SCREENS,
-        Territory: TERRITORY_SCREEN_NAMES.some(name => SCREENS[name]) && {
+        Territory: {
           component: TerritoryNavigator,
         },
       })}
