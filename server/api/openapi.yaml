@@ -4816,12 +4816,12 @@ components:
         targetFastestPaceSecPerKm:
           type: number
           format: double
-          minimum: 60
+          minimum: 0
           maximum: 3600
         targetSlowestPaceSecPerKm:
           type: number
           format: double
-          minimum: 60
+          minimum: 0
           maximum: 3600
     PerformedSet:
       type: object

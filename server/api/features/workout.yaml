@@ -170,8 +170,8 @@ components:
         startOffsetMs: { type: integer, minimum: 0 }
         endOffsetMs: { type: integer, minimum: 0 }
         plannedDurationSec: { type: integer, minimum: 0, maximum: 86400 }
-        targetFastestPaceSecPerKm: { type: number, format: double, minimum: 60, maximum: 3600 }
-        targetSlowestPaceSecPerKm: { type: number, format: double, minimum: 60, maximum: 3600 }
+        targetFastestPaceSecPerKm: { type: number, format: double, minimum: 0, maximum: 3600 }
+        targetSlowestPaceSecPerKm: { type: number, format: double, minimum: 0, maximum: 3600 }
     PerformedSet:
       type: object
       description: One strength set. A hold on each side is sent as a left and a right set.

@@ -31,6 +31,7 @@ func (c controls) registerRoutes(routes gin.IRoutes) {
 	routes.POST("/clock/reset", handleControl(c.resetClock))
 	routes.POST("/jobs/run", handleControl(c.runJobs))
 	routes.POST("/runners", handleControl(c.createRunner))
+	routes.POST("/invasions", c.invadeCaller)
 }
 
 // handleControl decodes an optional JSON body, calls control and encodes its result.
