@@ -2,7 +2,7 @@ import { generatedApi } from '../src/data/generated/endpoints';
 import { getUserRecordings } from '../src/data/recording/getUserRecordings';
 import { buildUser } from './builders/account';
 import { buildRecordingPlan, createSimulatedRunner } from './builders/recording';
-import { buildWorkout } from './builders/recording';
+import { buildWorkout } from './builders/workout';
 import { createTestServices } from './createTestServices';
 
 export const UPLOAD_ROUTE = 'PUT /workouts/{workoutId}';

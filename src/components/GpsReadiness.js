@@ -22,14 +22,14 @@ const APPEARANCES = {
  * Use it inside a LocationGate.
  * @returns {{quality: import('../recording/gpsSignal').GpsQuality, position: object | null}}
  */
-export function useGpsSignal() {
+export function useGpsSignal(isEnabled = true) {
   const { clock, location } = useServices();
-  const isFocused = useIsFocused();
+  const isWatching = useIsFocused() && isEnabled;
   const [quality, setQuality] = useState('searching');
   const [position, setPosition] = useState(null);
 
   useEffect(() => {
-    if (!isFocused) {
+    if (!isWatching) {
       return undefined;
     }
     const signal = createGpsSignal(clock);
@@ -46,7 +46,7 @@ export function useGpsSignal() {
       stopChecking();
       stopWatching();
     };
-  }, [clock, location, isFocused]);
+  }, [clock, location, isWatching]);
 
   return { quality, position };
 }

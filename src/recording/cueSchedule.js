@@ -47,12 +47,19 @@ function getTestReminderCue(previous, { kind, remainingSec }) {
 export function createCueSchedule(initial) {
   let previous = { ...initial, countdownSec: 0 };
   let splitStart = initial;
+  let splitOriginM = 0;
   let verdictStartSec = initial.durationSec;
   let nextDriftCueSec = 0;
 
   function getSplitCue(current, splitLengthM) {
+    // A race's splits match the markers of its course, whatever was run to warm up.
+    const { plan, blockIndex } = current;
+    if (blockIndex !== previous.blockIndex && plan.blocks[blockIndex].effort === 'race') {
+      splitOriginM = current.distanceM;
+      splitStart = current;
+    }
     const countSplits = ({ distanceM }) =>
-      Math.floor((distanceM + SPLIT_TOLERANCE_M) / splitLengthM);
+      Math.floor((distanceM - splitOriginM + SPLIT_TOLERANCE_M) / splitLengthM);
     if (current.kind === 'test' || countSplits(current) <= countSplits(splitStart)) {
       return null;
     }

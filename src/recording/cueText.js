@@ -1,4 +1,6 @@
+import { formatBlockTitle } from '../format/session';
 import { i18n } from '../i18n';
+import { isTimedBlock } from './timeline';
 
 const translate = (key, values) => i18n.t(`cues.${key}`, { ns: 'recording', ...values });
 
@@ -17,36 +19,22 @@ function spellPace(paceSecPerKm, units) {
   return translate(`${units.system}.pace`, { duration });
 }
 
-/**
- * Returns the key under `blocks` of the recording namespace that names a block.
- * @param {import('../data/generated/schema').SessionBlock} block
- */
-export function getBlockNameKey({ kind, role, effort }) {
-  if (kind !== 'run') {
-    return kind === 'mobility' && role === 'coolDown' ? 'stretching' : kind;
-  }
-  if (effort === 'walk') {
-    return 'walk';
-  }
-  if (role === 'work' && effort === 'easy') {
-    return 'jog';
-  }
-  return role === 'main' || role === 'work' ? (effort ?? 'freeRun') : role;
-}
-
 /** Names a block, with its repeat number if it has one: "Interval 3 of 5". */
 export function formatBlockName(block) {
-  const name = i18n.t(`blocks.${getBlockNameKey(block)}`, { ns: 'recording' });
+  const name = block.durationSec ? formatBlockTitle(block) : i18n.t('recording:freeRun');
   const { role, repeatNumber, repeatCount } = block;
   return role === 'work' && repeatCount > 1
-    ? i18n.t('blocks.repeat', { ns: 'recording', name, repeatNumber, repeatCount })
+    ? i18n.t('recording:repeat', { name, repeatNumber, repeatCount })
     : name;
 }
 
 function describeBlock(block, units) {
   const name = formatBlockName(block);
-  if (block.kind !== 'run' || !block.durationSec) {
-    return translate(block.kind === 'run' ? 'go' : 'exerciseBlock', { name });
+  if (block.kind !== 'run') {
+    return translate('exerciseBlock', { name });
+  }
+  if (!isTimedBlock(block)) {
+    return translate('go');
   }
   const duration = spellDuration(block.durationSec);
   if (!block.pace || block.role === 'recovery') {

@@ -22,8 +22,8 @@ export function createDeadlineReminder({ clock, notifications, crashReports }) {
       scheduledDeadlineMs = pendingDeadlineMs;
       const reminder = {
         id: 'workout-deadline',
-        title: i18n.t('notification.deadlineTitle', { ns: 'recording' }),
-        body: i18n.t('notification.deadlineBody', { ns: 'recording' }),
+        title: i18n.t('recording:notification.deadlineTitle'),
+        body: i18n.t('recording:notification.deadlineBody'),
         atMs: clock.now() + deadlineMs - activeMs + DELAY_MS,
       };
       notifications

@@ -59,8 +59,8 @@ export function startLiveSession({ services, storage, recorder, getSettings, onS
   function startLocation() {
     const started = foregroundService
       .start({
-        title: recorder.plan.title ?? i18n.t('notification.testTitle', { ns: 'recording' }),
-        body: i18n.t('notification.recordingBody', { ns: 'recording' }),
+        title: recorder.plan.title ?? i18n.t('recording:testTitle'),
+        body: i18n.t('recording:notification.recordingBody'),
       })
       .catch(crashReports.recordError);
     const stopWatching = location.watch(handleFix, recorder.signal.addError);

@@ -23,7 +23,7 @@ const AUTO_PAUSE_EFFORTS = [undefined, 'easy', 'walk'];
  *
  * @typedef {object} RecordingState
  * @property {string} id
- * @property {import('./timeline').Plan} plan
+ * @property {import('./plans').Plan} plan
  * @property {import('./timeline').Progress} progress
  * @property {import('./stopwatch').StopwatchState} stopwatch
  * @property {boolean} hasMockedFixes

@@ -13,7 +13,7 @@ import {
  * @typedef {object} Snapshot
  * @property {string} id
  * @property {'workout' | 'test'} kind
- * @property {import('./timeline').Plan} plan
+ * @property {import('./plans').Plan} plan
  * @property {'countdown' | 'recording' | 'paused' | 'complete' | 'interrupted'} status
  * @property {boolean} isAutoPaused
  * @property {number} countdownSec

@@ -3,18 +3,7 @@
 import { createExerciseBlock, expireTimer, isBlockFinished, selectExercise } from './exerciseBlock';
 
 /**
- * What a recording follows. It is stored with the recording, so it needs no network.
- *
- * @typedef {object} Plan
- * @property {'workout' | 'test'} kind
- * @property {'gps' | 'treadmill' | 'none'} source
- * @property {import('../data/generated/schema').SessionBlock[]} blocks A free run is one run block
- *   without `durationSec`. Each prescribed exercise also has its `name`.
- * @property {string} [type] The session's type, or freeRun.
- * @property {string} [title]
- * @property {string} [sessionId]
- * @property {'5min' | '6min'} [testType]
- * @property {{route?: string, targets: import('../data/generated/schema').KeepAliveTarget[]}} [guide]
+ * @typedef {import('./plans').Plan} Plan
  *
  * @typedef {object} Progress
  * @property {number[]} blockEndsMs The active time at the end of each finished block.
@@ -38,13 +27,18 @@ export function getBlockStartMs(progress) {
   return progress.blockEndsMs.at(-1) ?? 0;
 }
 
+/** A free run has no duration, and a race's is a prediction: the runner ends both. */
+export function isTimedBlock({ durationSec, effort }) {
+  return durationSec !== undefined && effort !== 'race';
+}
+
 /** @returns {number | undefined} When the current run block or exercise timer is due. */
 export function getDeadlineMs(plan, progress) {
   const block = plan.blocks[getBlockIndex(progress)];
   if (block?.kind !== 'run') {
     return getExerciseBlock(progress)?.timer?.endMs;
   }
-  return block.durationSec && getBlockStartMs(progress) + block.durationSec * 1000;
+  return isTimedBlock(block) ? getBlockStartMs(progress) + block.durationSec * 1000 : undefined;
 }
 
 /** A run that precedes exercises or the finish goes on until a tap: the runner may not be home. */
@@ -76,16 +70,6 @@ function beginBlock(progress, activeMs) {
 
 export function endBlock(progress, activeMs) {
   return beginBlock({ ...progress, blockEndsMs: [...progress.blockEndsMs, activeMs] }, activeMs);
-}
-
-/**
- * @param {'5min' | '6min'} testType
- * @param {number} durationSec
- * @returns {Plan}
- */
-export function createTestPlan(testType, durationSec) {
-  const block = { kind: 'run', role: 'main', effort: 'maximal', durationSec };
-  return { kind: 'test', source: 'gps', testType, blocks: [block] };
 }
 
 /** @returns {Progress} */

@@ -37,7 +37,7 @@ export function buildStretchBlock() {
   return { kind: 'mobility', role: 'coolDown', durationSec: 60, exercises: [stretch] };
 }
 
-/** @returns {import('../../src/recording/timeline').Plan} A free run, unless it is given blocks. */
+/** @returns {import('../../src/recording/plans').Plan} A free run, unless it is given blocks. */
 export function buildRecordingPlan(overrides) {
   const blocks = [{ kind: 'run', role: 'main' }];
   return {
@@ -67,33 +67,5 @@ export function createSimulatedRunner({ clock, location }) {
     runNorth,
     standStill: durationSec => runNorth(durationSec, 0),
     waitForCountdown: () => runNorth(COUNTDOWN_SEC, 0),
-  };
-}
-
-export function buildWorkout(overrides) {
-  const at = '2027-01-13T09:41:00Z';
-  return {
-    id: '0b9f6c1e-5a52-4c0b-8d43-2f1f0f6d7a10',
-    source: 'gps',
-    type: 'freeRun',
-    status: 'finished',
-    startedAt: at,
-    endedAt: at,
-    localDate: '2027-01-13',
-    durationSec: 60,
-    runDurationSec: 60,
-    distanceM: 200,
-    xpEarned: 2,
-    cellCounts: { captured: 0, retaken: 0, refreshed: 0, saved: 0, superseded: 0 },
-    isCaloriesEstimated: true,
-    isSessionCompleted: false,
-    pointsEarned: 0,
-    cells: [],
-    kmSplits: [],
-    mileSplits: [],
-    blocks: [],
-    sets: [],
-    feedback: {},
-    ...overrides,
   };
 }

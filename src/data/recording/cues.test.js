@@ -44,7 +44,7 @@ test('after a suspension only the current block is announced', async () => {
 
   services.clock.skip(1300000);
 
-  expect(services.speech.spokenTexts).toEqual(['Easy run, 10 minutes.', 'Walk, 10 minutes.']);
+  expect(services.speech.spokenTexts).toEqual(['Easy run, 10 minutes.', 'Brisk walk, 10 minutes.']);
 });
 
 test('no cue plays during a pause', async () => {
@@ -116,7 +116,7 @@ test('strength and stretching are coached through rests and sides', async () => 
     'Strength.',
     'Rest for 45 seconds.',
     'Rest is over. Squat.',
-    'Stretching.',
+    'Stretch.',
     'Get ready: Calf stretch, left side.',
     'Go. 30 seconds.',
     'Switch to the right side.',
@@ -149,7 +149,7 @@ test('a cue whose speech fails still vibrates, and the next cue is spoken', asyn
   services.clock.advance(600000);
   await flushPromises();
 
-  expect(services.speech.spokenTexts).toEqual(['Walk, 10 minutes.']);
+  expect(services.speech.spokenTexts).toEqual(['Brisk walk, 10 minutes.']);
 });
 
 test('voice and vibration can be turned off', async () => {

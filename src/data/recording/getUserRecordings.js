@@ -37,10 +37,9 @@ function connectUserRecordings(services, store, userId) {
     send: (upload, fixes) => store.dispatch(sendUpload(userId, upload, fixes)),
   });
 
-  // Retry timers do not run in the background.
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
-      recordings.queue.flush();
+      recordings.handleForeground();
     }
   });
 

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import {
   buildRecordingPlan,
   buildRunBlock,
@@ -95,6 +96,20 @@ describe('fixes', () => {
 
     await finishAndGetBody();
     expect(listActivity()).toEqual([false, false]);
+  });
+
+  test('fixes in the background are recorded without notifying the screens', async () => {
+    const { recorder, runner, startPlan } = await createTestRecorder();
+    const listener = jest.fn();
+    startPlan();
+    recorder.subscribe(listener);
+    AppState.currentState = 'background';
+
+    runner.runNorth(30, 12);
+    AppState.currentState = 'active';
+
+    expect(recorder.getSnapshot().distanceM).toBeCloseTo(100, 0);
+    expect(listener).not.toHaveBeenCalled();
   });
 
   test('a workout without running uses neither location nor the foreground service', async () => {
@@ -291,7 +306,7 @@ describe('heart rate', () => {
     services.health.setPermission('granted');
     store.dispatch(updatePreferences({ isHealthSyncEnabled: true }));
     startPlan();
-    services.health.addHeartRateSample({ atMs: services.clock.now() + 2000, bpm: 151 });
+    services.health.addHeartRateSample({ atMs: services.clock.now() + 5000, bpm: 151 });
     environment.runner.runNorth(40, 12);
     await flushPromises();
     return environment;
@@ -302,12 +317,12 @@ describe('heart rate', () => {
 
     runner.runNorth(2, 12);
 
-    expect(recorder.getSnapshot().heartRate).toEqual({ bpm: 151, ageSec: 40 });
+    expect(recorder.getSnapshot().heartRate).toEqual({ bpm: 151, ageSec: 37 });
   });
 
   test('is uploaded with the workout', async () => {
     const { finishAndGetBody } = await startWithSample();
 
-    expect((await finishAndGetBody()).health.heartRate).toEqual({ offsetMs: [2000], bpm: [151] });
+    expect((await finishAndGetBody()).health.heartRate).toEqual({ offsetMs: [5000], bpm: [151] });
   });
 });

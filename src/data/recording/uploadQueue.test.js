@@ -1,6 +1,7 @@
+import { AppState } from 'react-native';
 import { buildErrorRecord, UNREACHABLE } from '../../../dev/api/memoryApi';
 import { buildTokens, buildUser } from '../../../test/builders/account';
-import { buildWorkout } from '../../../test/builders/recording';
+import { buildWorkout } from '../../../test/builders/workout';
 import {
   acceptWorkout,
   createTestRecorder,
@@ -136,6 +137,17 @@ test('a server error on one workout does not block the next, and is retried afte
   await flushPromises();
 
   expect(listStatuses()).toEqual(['uploaded', 'uploaded']);
+});
+
+test('a failed upload is retried when the app returns to the foreground', async () => {
+  const { listStatuses, reconnect } = await recordOffline(1, answerFirstWith(buildErrorRecord()));
+  await reconnect();
+
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  handleAppStateChange('active');
+  await flushPromises();
+
+  expect(listStatuses()).toEqual(['uploaded']);
 });
 
 test('an unreachable server holds the later workouts back, so that the order is kept', async () => {

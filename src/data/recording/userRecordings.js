@@ -1,11 +1,12 @@
+import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { restoreRecorder } from '../../recording/journal';
 import { startLiveSession } from '../../recording/liveSession';
+import { createTestPlan } from '../../recording/plans';
 import { createRecorder, createRecordingState } from '../../recording/recorder';
 import { createRecordingStorage } from '../../recording/recordingStorage';
 import { createSnapshot } from '../../recording/snapshot';
-import { createTestPlan } from '../../recording/timeline';
 import { createUpload } from '../../recording/upload';
 import { createEmitter } from '../../services/createEmitter';
 import { createUploadQueue } from './uploadQueue';
@@ -24,12 +25,19 @@ export function createUserRecordings({ services, userId, getSettings, send, canS
   const { clock, speech, crashReports } = services;
   const changes = createEmitter();
   const storage = createRecordingStorage(services, userId);
-  const queue = createUploadQueue({ services, storage, send, canSend, onChange: changes.emit });
+  const queue = createUploadQueue({ services, storage, send, canSend, onChange: emitChange });
   // The first recorder is the current one. Without a session it is interrupted.
   let recorders = [];
   let session = null;
   let snapshot = null;
   let voiceOverride;
+
+  // Nothing renders while the phone is locked, which is most of a run.
+  function emitChange() {
+    if (AppState.currentState !== 'background') {
+      changes.emit();
+    }
+  }
 
   function getSessionSettings() {
     const settings = getSettings();
@@ -39,7 +47,7 @@ export function createUserRecordings({ services, userId, getSettings, send, canS
   function publishSnapshot(next) {
     if (!shallowEqual(snapshot, next)) {
       snapshot = next;
-      changes.emit();
+      emitChange();
     }
   }
 
@@ -121,12 +129,18 @@ export function createUserRecordings({ services, userId, getSettings, send, canS
     /** Resolves once the stored recordings are loaded. */
     restoration: restoreRecords().catch(crashReports.recordError),
     subscribe: changes.subscribe,
+    /** Catches up with the timers that did not run in the background. */
+    handleForeground() {
+      session?.update();
+      changes.emit();
+      queue.flush();
+    },
     /** @returns {import('../../recording/snapshot').Snapshot | null} */
     getSnapshot: () => snapshot,
 
     /**
      * Starts the countdown and then the recording. A recording that is already running continues.
-     * @param {import('../../recording/timeline').Plan |
+     * @param {import('../../recording/plans').Plan |
      *   {kind: 'test', testType: '5min' | '6min', durationSec: number}} request
      * @returns {string} The id of the running recording.
      */

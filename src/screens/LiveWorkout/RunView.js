@@ -1,0 +1,105 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hexagon from 'lucide-react-native/icons/hexagon';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GpsPill } from '../../components/GpsReadiness';
+import { Pill } from '../../components/Pill';
+import { DistanceStat, HeartRateStat, TimeStat } from '../../components/recording/LiveStats';
+import { RunMap } from '../../components/recording/RunMap';
+import { Screen } from '../../components/Screen';
+import { StatRow } from '../../components/Stat';
+import { useRecordingField } from '../../data/useRecording';
+import { createThemedStyles, useTheme } from '../../theme';
+import { BlockHeader, SessionBars } from './BlockProgress';
+import { RunControls } from './Controls';
+import { LiveTopBar } from './LiveTopBar';
+import { PacePanel } from './PacePanel';
+
+function LiveMap({ paddingTop }) {
+  const { t } = useTranslation('recording');
+  const { radii, sizes } = useTheme();
+  const cells = useRecordingField('cells');
+  return (
+    <RunMap
+      label={t('live.mapLabel', { count: cells.length })}
+      guide={useRecordingField('plan').guide}
+      capturedCells={cells}
+      route={useRecordingField('route')}
+      position={useRecordingField('position')}
+      paddingTop={paddingTop + sizes.touchTarget}
+      paddingBottom={radii.hero}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function MapPills() {
+  const { t } = useTranslation('recording');
+  const styles = useStyles();
+  const cells = useRecordingField('cells');
+  const targets = useRecordingField('plan').guide?.targets ?? [];
+  const savedCount = targets.filter(target => cells.includes(target.h3Index)).length;
+  const isEverySaved = savedCount === targets.length;
+
+  return (
+    <View style={styles.pills}>
+      <GpsPill quality={useRecordingField('gpsQuality')} />
+      <Pill icon={Hexagon} tone="accent" label={t('live.cells', { count: cells.length })} />
+      {targets.length > 0 ? (
+        <Pill
+          icon={isEverySaved ? CircleCheck : Hourglass}
+          tone={isEverySaved ? 'success' : 'warning'}
+          label={t('live.targetsSaved', { savedCount, count: targets.length })}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function RunView({ onFinish }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Screen isFullBleed contentStyle={styles.content} footer={<RunControls onFinish={onFinish} />}>
+      <View style={[styles.mapArea, { paddingTop: top }]}>
+        <LiveMap paddingTop={top} />
+        <LiveTopBar>
+          <MapPills />
+        </LiveTopBar>
+      </View>
+      <View style={styles.panel}>
+        <BlockHeader />
+        <SessionBars />
+        <PacePanel />
+        <StatRow>
+          <TimeStat />
+          <DistanceStat />
+          <HeartRateStat />
+        </StatRow>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isNarrow, radii, spacing }) => ({
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: spacing.sm },
+  mapArea: { flexGrow: 1, minHeight: 200, paddingBottom: radii.hero },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: 6,
+  },
+  panel: {
+    gap: isNarrow ? spacing.sm : spacing.md,
+    marginTop: -radii.hero,
+    paddingTop: isNarrow ? spacing.lg : spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.page,
+  },
+}));
