@@ -3315,7 +3315,7 @@ components:
           format: date-time
         bpm:
           type: integer
-          minimum: 25
+          minimum: 30
           maximum: 250
         source:
           type: string

@@ -5,6 +5,7 @@ const DEFAULT_PREFERENCES = {
   isAutoPauseEnabled: false,
   isVibrationEnabled: true,
   isHealthSyncEnabled: false,
+  healthSyncCheckpoint: {},
   trainingReminderHour: 8,
 };
 

@@ -53,7 +53,7 @@ components:
       required: [at, bpm, source]
       properties:
         at: { type: string, format: date-time }
-        bpm: { type: integer, minimum: 25, maximum: 250 }
+        bpm: { type: integer, minimum: 30, maximum: 250 }
         source: { type: string, maxLength: 100, description: The app or device that measured it. }
     DailyHealthTotal:
       type: object

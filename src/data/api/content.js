@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { generatedApi } from '../generated/endpoints';
 
 const contentApi = generatedApi.enhanceEndpoints({
-  addTagTypes: ['Health'],
   endpoints: {
     listExercises: { providesTags: ['Exercises'] },
     listRoutines: { providesTags: ['Plan'] },
@@ -19,8 +18,6 @@ const contentApi = generatedApi.enhanceEndpoints({
     },
     getProgress: { providesTags: ['Progress', 'Workouts', 'Tests'] },
     getProgressInsights: { providesTags: ['Progress', 'Workouts', 'Tests'] },
-    listHealthDays: { providesTags: ['Health'] },
-    deleteHealthSamples: { invalidatesTags: (_, error) => (error ? [] : ['Health']) },
   },
 });
 
@@ -32,11 +29,9 @@ function markLessonCompleted(lessonId, completedAt) {
 
 export const {
   useCompleteLessonMutation,
-  useDeleteHealthSamplesMutation,
   useGetProgressInsightsQuery,
   useGetProgressQuery,
   useListExercisesQuery,
-  useListHealthDaysQuery,
   useListLessonsQuery,
   useListRoutinesQuery,
   usePrefetch: usePrefetchContent,

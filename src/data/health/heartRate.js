@@ -1,4 +1,4 @@
-const MIN_BPM = 25;
+const MIN_BPM = 30;
 const MAX_BPM = 250;
 
 /** @typedef {import('../../services/interfaces/health').HeartRateSample} HeartRateSample */

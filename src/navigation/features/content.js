@@ -1,5 +1,7 @@
+import { ContentPrefetch, HealthImport } from '../../components/ContentSync';
 import { ExerciseScreen } from '../../screens/Exercise/ExerciseScreen';
 import { ExerciseLibraryScreen } from '../../screens/ExerciseLibrary/ExerciseLibraryScreen';
+import { HealthSyncScreen } from '../../screens/HealthSync/HealthSyncScreen';
 import { LearnScreen } from '../../screens/Learn/LearnScreen';
 import { LessonScreen } from '../../screens/Lesson/LessonScreen';
 import { ProgressScreen } from '../../screens/Progress/ProgressScreen';
@@ -12,5 +14,7 @@ export const contentFeature = {
     Lesson: { component: LessonScreen, path: 'lessons/:lessonId' },
     ExerciseLibrary: { component: ExerciseLibraryScreen, path: 'exercises' },
     Exercise: { component: ExerciseScreen, path: 'exercises/:exerciseId' },
+    HealthSync: { component: HealthSyncScreen, path: 'health' },
   },
+  overlays: [ContentPrefetch, HealthImport],
 };
