@@ -44,8 +44,7 @@ export function createDevServer({ clock, config, network, secureStorage }) {
         throw new Error('Sign in before starting an invasion.');
       }
       const headers = { Authorization: `Bearer ${session.accessToken}` };
-      const { email } = (await client.get('/me', { headers })).data;
-      await client.post('/dev/invasions', { email });
+      await client.post('/dev/invasions', {}, { headers });
     },
   };
 }
