@@ -47,7 +47,7 @@ function findOwnCell(territory, h3Index) {
 /** A cell's owner, capture date and days left, with the way to take or keep it. */
 export function CellPanel({ h3Index, territory, keepAlive, onClose }) {
   const { t } = useTranslation('territory');
-  const { colors } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const navigation = useNavigation();
   const query = useGetCellQuery({ h3Index });
   const isTarget = keepAlive?.targets.some(target => target.h3Index === h3Index);
@@ -60,6 +60,8 @@ export function CellPanel({ h3Index, territory, keepAlive, onClose }) {
 
   const situation = getSituation(cell);
   const name = cell.owner?.displayName ?? t('alerts:anonymousRunner');
+  // Where space is short, the dates matter more than the explanation.
+  const hasMessage = cell.ownership === 'neutral' || !(isLargeText || isNarrow);
   const action = {
     title: t(`cell.${situation}.action`),
     onPress: suggestedAction?.onPress ?? (() => navigation.navigate('StartWorkout')),
@@ -69,7 +71,7 @@ export function CellPanel({ h3Index, territory, keepAlive, onClose }) {
     <Panel
       {...getAppearance(cell, colors)}
       title={t(`cell.${situation}.title`, { name })}
-      message={t(`cell.${situation}.message`)}
+      message={hasMessage ? t(`cell.${situation}.message`) : undefined}
       action={situation === 'mine' ? undefined : action}
       onClose={onClose}
     >

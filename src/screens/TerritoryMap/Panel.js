@@ -11,7 +11,7 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { createThemedStyles, useTheme } from '../../theme';
 
-const MAX_HEIGHT_RATIO = 0.44;
+const MAX_HEIGHT_RATIO = 0.48;
 
 function useCloseOnBack(onClose) {
   const isFocused = useIsFocused();

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
 import { TerritoryTabs } from '../../components/TerritoryTabs';
 import { useServices } from '../../services/ServicesContext';
-import { createThemedStyles, InkTheme, SystemTheme } from '../../theme';
+import { createThemedStyles, InkTheme, SystemTheme, useTheme } from '../../theme';
 import { MapButtons } from './MapButtons';
 import { parseCellIndex } from './mapCells';
 import { MapFilters } from './MapFilters';
@@ -25,6 +25,7 @@ import { useTerritoryMap } from './useTerritoryMap';
 export function TerritoryMapScreen({ navigation, route }) {
   const { t } = useTranslation('territory');
   const { haptics, permissions } = useServices();
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [hasRivals, setHasRivals] = useState(true);
@@ -38,7 +39,8 @@ export function TerritoryMapScreen({ navigation, route }) {
   const data = useTerritoryMap({ isAtRiskOnly, hasRivals });
   const { territory, guideRoute } = data;
   const { map, focus } = useMapCamera({ data, position, h3Index, isAtRiskOnly });
-  const isOverviewShown = territory && !data.keepAlive && !h3Index && !isAtRiskOnly;
+  const hasDetails = Boolean(h3Index) || isAtRiskOnly;
+  const isOverviewShown = territory && !data.keepAlive;
 
   function handleCellPress(pressedIndex) {
     if (data.hasAggregates) {
@@ -115,12 +117,14 @@ export function TerritoryMapScreen({ navigation, route }) {
             ) : null}
           </View>
           <View style={styles.bottom} onLayout={handleBottomLayout}>
-            <MapButtons
-              isLocating={isLocating}
-              onZoom={levels => map.current.zoomBy(levels)}
-              onLocate={handleLocate}
-              onFreeRun={isOverviewShown ? undefined : handleFreeRun}
-            />
+            {hasDetails && isNarrow ? null : (
+              <MapButtons
+                isLocating={isLocating}
+                onZoom={levels => map.current.zoomBy(levels)}
+                onLocate={handleLocate}
+                onFreeRun={hasDetails || isOverviewShown ? undefined : handleFreeRun}
+              />
+            )}
             <SystemTheme>
               <MapPanel
                 data={data}

@@ -58,7 +58,7 @@ export function TerritorySheet({ territory, onShowCells, onClose }) {
                 icon={cause === 'faded' ? Hourglass : Swords}
                 tint={cause === 'faded' ? colors.cells.atRisk : colors.cells.rival}
                 title={t(`sheet.cause.${cause}`)}
-                subtitle={formatDate(date, 'weekdayDayMonth')}
+                subtitle={formatDate(date)}
                 value={t('cellCount', { count: h3Indexes.length })}
                 onPress={() => onShowCells(h3Indexes)}
               />
