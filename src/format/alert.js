@@ -12,7 +12,9 @@ function getTarget({ kind, h3Indexes, actor, postId }) {
     case 'seasonResult':
       return { screen: 'Ranking' };
     default:
-      return actor ? { screen: 'RunnerProfile', params: { userId: actor.id } } : { screen: 'Feed' };
+      return kind === 'friendAccepted' && actor
+        ? { screen: 'RunnerProfile', params: { userId: actor.id } }
+        : { screen: 'Feed', params: { view: 'friends' } };
   }
 }
 

@@ -44,7 +44,7 @@ export function createDevServer({ clock, config, network, secureStorage }) {
         throw new Error('Sign in before starting an invasion.');
       }
       const headers = { Authorization: `Bearer ${session.accessToken}` };
-      await client.post('/dev/invasions', {}, { headers });
+      await client.post('/dev/invasions', undefined, { headers });
     },
   };
 }

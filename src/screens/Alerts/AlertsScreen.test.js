@@ -15,7 +15,13 @@ function renderAlerts(alerts, markRecord = { unreadCount: 0 }) {
 test.each([
   [{}, 'Inês took 3 of your cells', 'TerritoryMap', { h3Index: INVADED_CELLS[0] }],
   [{ kind: 'cellsFaded' }, '3 of your cells faded', 'TerritoryMap', { h3Index: INVADED_CELLS[0] }],
-  [{ kind: 'friendRequest' }, 'Inês wants to be friends', 'RunnerProfile', { userId: RIVAL.id }],
+  [{ kind: 'friendRequest' }, 'Inês wants to be friends', 'Feed', { view: 'friends' }],
+  [
+    { kind: 'friendAccepted' },
+    'Inês accepted your friend request',
+    'RunnerProfile',
+    { userId: RIVAL.id },
+  ],
   [
     { kind: 'comment', postId: POST_ID },
     'Inês commented on your post',
