@@ -89,8 +89,9 @@ func suggest(targets []Target, routes []PastRoute, session *PlannedRun) (Suggest
 	return Suggestion{Kind: SuggestionNearestCells, Targets: group}, err
 }
 
-// findBestRoute returns the route within maxDistanceM that passes the most targets. Ties go to the
-// one with more at-risk cells, then to the newest. Route is nil when none passes a target.
+// findBestRoute returns the route within maxDistanceM that passes the most targets, preferring any
+// route that saves a cell to one that saves none. Ties go to the one with more at-risk cells, then
+// to the newest. Route is nil when none passes a target.
 func findBestRoute(targets []Target, routes []PastRoute, maxDistanceM int) Suggestion {
 	targetsByCell := indexTargets(targets)
 	var best Suggestion
@@ -104,9 +105,11 @@ func findBestRoute(targets []Target, routes []PastRoute, maxDistanceM int) Sugge
 				passedTargets = append(passedTargets, target)
 			}
 		}
+		savedCount, bestSavedCount := countAtRisk(passedTargets), countAtRisk(best.Targets)
 		comparison := cmp.Or(
+			cmp.Compare(min(savedCount, 1), min(bestSavedCount, 1)),
 			cmp.Compare(len(passedTargets), len(best.Targets)),
-			cmp.Compare(countAtRisk(passedTargets), countAtRisk(best.Targets)))
+			cmp.Compare(savedCount, bestSavedCount))
 		if comparison > 0 {
 			best = Suggestion{Route: &route, Targets: passedTargets}
 		}

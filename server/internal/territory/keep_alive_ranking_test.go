@@ -71,10 +71,15 @@ func TestSuggestRanksRoutes(t *testing.T) {
 			[]PastRoute{buildRoute(7001, cells[:3]...), buildRoute(7000, cells[0])},
 			sevenKmToday, SuggestionRun, 7000, 1,
 		},
+		"a route that saves a cell beats one that only regains cells": {
+			append(buildAtRisk(2, cells[0]), buildLost(cells[1], cells[2])...),
+			[]PastRoute{buildRoute(6000, cells[1], cells[2]), buildRoute(4000, cells[0])},
+			sevenKmToday, SuggestionRun, 4000, 1,
+		},
 		"at-risk cells break a tie": {
-			append(buildAtRisk(2, cells[0]), buildLost(cells[1])...),
-			[]PastRoute{buildRoute(6000, cells[1]), buildRoute(6500, cells[0])},
-			sevenKmToday, SuggestionRun, 6500, 1,
+			append(buildAtRisk(2, cells[0], cells[1]), buildLost(cells[2])...),
+			[]PastRoute{buildRoute(6000, cells[1], cells[2]), buildRoute(6500, cells[0], cells[1])},
+			sevenKmToday, SuggestionRun, 6500, 2,
 		},
 		"the newest route breaks a remaining tie": {
 			buildAtRisk(2, cells[0]),
