@@ -87,7 +87,7 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, status }) {
           </Text>
           <Remark workout={workout} status={status} />
         </View>
-        <Text variant="button">{formatWorkoutType(workout)}</Text>
+        <Text variant="bodyStrong">{formatWorkoutType(workout)}</Text>
         <Text variant="caption">{formatFigures(workout, units)}</Text>
       </View>
     </Card>

@@ -1,5 +1,5 @@
-import Bandage from 'lucide-react-native/icons/bandage';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -19,9 +19,9 @@ function findAdvice({ painArea, isPainSharp, hasWarningSymptoms }) {
     return { key: 'warningSymptoms', tone: 'danger', icon: HeartPulse };
   }
   if (isPainSharp) {
-    return { key: 'sharpPain', tone: 'warning', icon: Bandage };
+    return { key: 'sharpPain', tone: 'warning', icon: Stethoscope };
   }
-  return painArea ? { key: 'mildPain', tone: 'accent', icon: Bandage } : null;
+  return painArea ? { key: 'mildPain', tone: 'accent', icon: Stethoscope } : null;
 }
 
 function formatPainTitle({ painArea, hasWarningSymptoms }, t) {
@@ -65,7 +65,7 @@ export function FeedbackCard({ workout }) {
           onChange={effort => handleSave({ ...feedback, effort })}
         />
         <ListRow
-          icon={Bandage}
+          icon={Stethoscope}
           tint={colors.blocks.intervals}
           title={formatPainTitle(feedback, t)}
           subtitle={t(advice ? 'feedback.change' : 'feedback.painHint')}

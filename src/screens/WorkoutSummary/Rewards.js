@@ -24,7 +24,8 @@ function RewardTile({ color, value, label }) {
   );
 }
 
-function PointsRow({ workout }) {
+/** @param {{workout: import('./figures').Workout}} props A workout with cells. */
+export function PointsCard({ workout }) {
   const { t } = useTranslation('workout');
   const openScreen = useOpenScreen();
   const { cellCounts, pointsEarned } = workout;
@@ -62,20 +63,17 @@ export function Rewards({ workout }) {
   }
   const { mine, rival, atRisk } = colors.cells;
   return (
-    <>
-      <View style={styles.tiles}>
-        {Object.entries({ captured: mine, retaken: rival, saved: atRisk }).map(([key, color]) => (
-          <RewardTile
-            key={key}
-            color={color}
-            value={formatNumber(workout.cellCounts[key])}
-            label={t(`rewards.${key}`)}
-          />
-        ))}
-        <RewardTile color={colors.text} value={xp} label={t('rewards.xp')} />
-      </View>
-      <PointsRow workout={workout} />
-    </>
+    <View style={styles.tiles}>
+      {Object.entries({ captured: mine, retaken: rival, saved: atRisk }).map(([key, color]) => (
+        <RewardTile
+          key={key}
+          color={color}
+          value={formatNumber(workout.cellCounts[key])}
+          label={t(`rewards.${key}`)}
+        />
+      ))}
+      <RewardTile color={colors.text} value={xp} label={t('rewards.xp')} />
+    </View>
   );
 }
 

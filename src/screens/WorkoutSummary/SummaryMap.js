@@ -55,5 +55,5 @@ export function SummaryMap({ route, cells, isAnimated }) {
 }
 
 const useStyles = createThemedStyles(({ isNarrow, spacing }) => ({
-  map: { height: isNarrow ? 180 : 230, marginTop: -spacing.xl, marginHorizontal: -spacing.xl },
+  map: { height: isNarrow ? 170 : 216, marginTop: -spacing.xl, marginHorizontal: -spacing.xl },
 }));

@@ -24,6 +24,9 @@ export function UploadNotice({ upload }) {
   const [isConfirming, setConfirming] = useState(false);
   const { id, status, error } = upload;
 
+  // The common wording of this code asks to correct a form.
+  const reason = error?.code === 'validation_failed' ? t('upload.damaged') : formatError(error);
+
   function handleDelete() {
     setConfirming(false);
     navigation.goBack();
@@ -54,7 +57,7 @@ export function UploadNotice({ upload }) {
       <Notice
         {...APPEARANCES[status]}
         title={t(`upload.${status}.title`)}
-        message={t(`upload.${status}.message`, { reason: formatError(error) })}
+        message={t(`upload.${status}.message`, { reason })}
       >
         {status === 'uploading' ? null : actions}
       </Notice>

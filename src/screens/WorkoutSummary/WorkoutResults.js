@@ -3,12 +3,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PostComposer } from '../../components/PostComposer';
 import { useUnits } from '../../data/useCurrentUser';
 import { BlocksCard } from './BlocksCard';
 import { DetailsCard } from './DetailsCard';
 import { FeedbackCard } from './FeedbackCard';
 import { findNoticeKey } from './figures';
-import { Rewards } from './Rewards';
+import { PointsCard, Rewards } from './Rewards';
 import { SetsCard } from './SetsCard';
 import { SplitsCard } from './SplitsCard';
 
@@ -46,6 +47,8 @@ export function WorkoutResults({ workout }) {
         <>
           <Rewards workout={workout} />
           <FeedbackCard workout={workout} />
+          <PostComposer workoutId={workout.id} />
+          {workout.cells.length > 0 ? <PointsCard workout={workout} /> : null}
         </>
       ) : null}
       <BlocksCard blocks={workout.blocks} />

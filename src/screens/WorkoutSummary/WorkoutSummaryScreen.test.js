@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
 import { buildUser } from '../../../test/builders/account';
+import { buildPostDraft } from '../../../test/builders/community';
 import { buildExercise } from '../../../test/builders/content';
 import { buildSession } from '../../../test/builders/session';
 import {
@@ -25,6 +26,7 @@ async function renderSummary(overrides, { records, ...options } = {}) {
     params: { workoutId: WORKOUT_ID },
     records: {
       'GET /workouts/{workoutId}': workout,
+      'GET /post-drafts/{subject}/{subjectId}': buildPostDraft(),
       [FEEDBACK_ROUTE]: ({ body }) => ({ ...workout, feedback: body }),
       ...records,
     },
@@ -115,11 +117,18 @@ describe('a stored workout', () => {
     );
   });
 
-  test('explains an invalid run and offers no rating', async () => {
+  test('can be posted', async () => {
+    await renderSummary();
+
+    expect(await screen.findByRole('button', { name: 'Post to feed' })).toBeOnTheScreen();
+  });
+
+  test('explains an invalid run and offers no rating or post', async () => {
     await renderSummary({ ...buildCapture({}), status: 'invalid', invalidReason: 'tooFast' });
 
     expect(screen.getByText(/faster than 30 km\/h/)).toBeOnTheScreen();
     expect(screen.queryByText('How did it feel?')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Post to feed' })).toBeNull();
   });
 });
 
