@@ -308,7 +308,8 @@ components:
         goal: { $ref: '#/components/schemas/UserGoal' }
         level: { type: integer, minimum: 1, maximum: 3 }
         allowedGoals: { type: array, items: { $ref: '#/components/schemas/GoalType' } }
-        allowedTargetDistances: { type: array, items: { $ref: '#/components/schemas/TargetDistance' } }
+        allowedTargetDistances:
+          { type: array, items: { $ref: '#/components/schemas/TargetDistance' } }
         allowsWeightLossWording:
           type: boolean
           description: False under 18, in pregnancy, and below a BMI of 18.5.

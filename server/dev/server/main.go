@@ -15,22 +15,15 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
-	"golang.org/x/crypto/bcrypt"
 
 	"stridehold/server/dev/demo"
+	"stridehold/server/dev/devapp"
 	"stridehold/server/dev/devdb"
-	"stridehold/server/internal/account"
 	"stridehold/server/internal/application"
-	"stridehold/server/internal/clock"
 	"stridehold/server/internal/database"
-	"stridehold/server/internal/mail"
 )
 
-const (
-	loopbackHost        = "127.0.0.1"
-	maxConnections      = 10
-	rateLimitMultiplier = 10_000
-)
+const maxConnections = 20
 
 type settings struct {
 	DatabaseURL    string     `env:"DATABASE_URL"`
@@ -56,7 +49,7 @@ func runServer(ctx context.Context) (err error) {
 	if err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", net.JoinHostPort(loopbackHost, strconv.Itoa(settings.APIPort)))
+	listener, err := net.Listen("tcp", net.JoinHostPort(devapp.LoopbackHost, strconv.Itoa(settings.APIPort)))
 	if errors.Is(err, syscall.EADDRINUSE) {
 		return fmt.Errorf("port %d is in use; stop the program that holds it or set API_PORT", settings.APIPort)
 	}
@@ -73,22 +66,9 @@ func runServer(ctx context.Context) (err error) {
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
 	adjustable := &adjustableClock{}
-	app, err := application.New(application.Options{
-		DB:              db,
-		DatabaseURL:     databaseURL,
-		Clock:           adjustable,
-		Log:             log,
-		MailSender:      mail.SMTPSender{Host: loopbackHost, Port: settings.SMTPPort, From: "hello@stridehold.test", AllowsPlaintext: true},
-		ReceiptVerifier: &fakeReceiptVerifier{clock: adjustable},
-		AccountConfig: account.Config{
-			TokenSecret: []byte("token secret of the development server"),
-			TokenClock:  clock.System{},
-			BcryptCost:  bcrypt.MinCost,
-		},
-		SupportEmail:        "support@stridehold.test",
-		RateLimitMultiplier: rateLimitMultiplier,
-		AllowedOrigins:      settings.PreviewOrigins,
-	})
+	options := devapp.BuildOptions(db, databaseURL, adjustable, log, settings.SMTPPort)
+	options.AllowedOrigins = settings.PreviewOrigins
+	app, err := application.New(options)
 	if err != nil {
 		return err
 	}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"math"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -41,6 +42,11 @@ func Open(ctx context.Context, url string, maxConnections int, log *slog.Logger)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
+	return OpenConfig(ctx, config, maxConnections, log)
+}
+
+// OpenConfig is Open for a parsed URL.
+func OpenConfig(ctx context.Context, config *pgx.ConnConfig, maxConnections int, log *slog.Logger) (*gorm.DB, error) {
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = connectTimeout
 	}
@@ -81,8 +87,14 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-// Migrate applies pending migrations. A session lock lets several instances start at once.
+// Migrate applies every pending migration.
 func Migrate(ctx context.Context, pool *sql.DB) error {
+	return MigrateTo(ctx, pool, math.MaxInt64)
+}
+
+// MigrateTo applies the pending migrations up to version. A session lock lets several instances
+// start at once.
+func MigrateTo(ctx context.Context, pool *sql.DB, version int64) error {
 	locker, err := lock.NewPostgresSessionLocker()
 	if err != nil {
 		return err
@@ -91,7 +103,7 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 	if err != nil {
 		return err
 	}
-	if _, err := provider.Up(ctx); err != nil {
+	if _, err := provider.UpTo(ctx, version); err != nil {
 		return fmt.Errorf("migrate database: %w", err)
 	}
 	return nil

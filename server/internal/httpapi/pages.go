@@ -13,10 +13,10 @@ import (
 
 const pageSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
 
-//go:embed pages/*.html
+//go:embed pages/*.gohtml
 var pageFiles embed.FS
 
-var pageTemplates = template.Must(template.ParseFS(pageFiles, "pages/*.html"))
+var pageTemplates = template.Must(template.ParseFS(pageFiles, "pages/*.gohtml"))
 
 // pages serves the web pages that the app stores require.
 type pages struct {
@@ -57,5 +57,5 @@ func (p pages) handleDeletionForm(c *gin.Context) {
 func (p pages) renderPage(c *gin.Context, status int, name string, data pageData) {
 	data.SupportEmail = p.supportEmail
 	c.Header("Content-Security-Policy", pageSecurityPolicy)
-	c.HTML(status, name+".html", data)
+	c.HTML(status, name+".gohtml", data)
 }

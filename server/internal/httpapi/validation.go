@@ -8,6 +8,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"stridehold/server/internal/apierror"
 )
@@ -28,6 +29,14 @@ var reasonsBySchemaKeyword = map[string]string{
 	"uniqueItems":      "duplicate",
 }
 
+// refuseNilUUID keeps the nil UUID from GORM, which takes a zero key for an unsaved row.
+var refuseNilUUID = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(func(text string) error {
+	if id, err := uuid.Parse(text); err != nil || id == uuid.Nil {
+		return errors.New("not a UUID, or the nil UUID")
+	}
+	return nil
+}))
+
 // validateRequest checks the parameters and the body against the contract. The validator's own
 // messages quote rejected values, passwords included, so they are never returned or logged.
 func validateRequest(c *gin.Context, operation *operation) error {
@@ -40,9 +49,10 @@ func validateRequest(c *gin.Context, operation *operation) error {
 		PathParams: pathParameters,
 		Route:      operation.route,
 		Options: &openapi3filter.Options{
-			MultiError:         true,
-			KeepValidatedValue: true,
-			ExcludeRequestBody: operation.isBodyExcluded,
+			MultiError:              true,
+			KeepValidatedValue:      true,
+			ExcludeRequestBody:      operation.isBodyExcluded,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{refuseNilUUID},
 		},
 	})
 	if err == nil {

@@ -6,6 +6,7 @@ import (
 	"context"
 	"database/sql"
 	"log/slog"
+	"math"
 	"net/url"
 	"os"
 	"strconv"
@@ -37,7 +38,13 @@ type Database struct {
 // that URL is left alone.
 func New(t testing.TB) Database {
 	t.Helper()
-	databaseURL := pgtestdb.Custom(cleanupAlways{t}, getServerConfig(t), migrator{}).URL()
+	return NewAtVersion(t, math.MaxInt64)
+}
+
+// NewAtVersion is New with only the migrations up to version applied.
+func NewAtVersion(t testing.TB, version int64) Database {
+	t.Helper()
+	databaseURL := pgtestdb.Custom(cleanupAlways{t}, getServerConfig(t), migrator{version: version}).URL()
 	db, err := database.Open(t.Context(), databaseURL, maxConnections, NewLogger(t))
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
@@ -68,17 +75,17 @@ type cleanupAlways struct{ testing.TB }
 
 func (cleanupAlways) Failed() bool { return false }
 
-type migrator struct{}
+type migrator struct{ version int64 }
 
-func (migrator) Hash() (string, error) {
+func (m migrator) Hash() (string, error) {
 	schemaHash, err := common.HashDirs(migrations.Files, "*.sql", ".")
 	if err != nil {
 		return "", err
 	}
 	seedHash, err := common.HashDirs(seed.Files, "*/*.yaml", ".")
-	return schemaHash + seedHash, err
+	return schemaHash + seedHash + strconv.FormatInt(m.version, 10), err
 }
 
-func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	return database.Migrate(ctx, pool)
+func (m migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
+	return database.MigrateTo(ctx, pool, m.version)
 }

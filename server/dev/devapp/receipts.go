@@ -1,4 +1,4 @@
-package main
+package devapp
 
 import (
 	"context"
