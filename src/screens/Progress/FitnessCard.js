@@ -6,6 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
+import { ChartPlaceholder } from '../../components/charts/ChartPlaceholder';
+import { summarizeSeries } from '../../components/charts/summary';
+import { TrendChart } from '../../components/charts/TrendChart';
+import { useChartSelection } from '../../components/charts/useChartSelection';
 import { Pill } from '../../components/Pill';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -13,10 +17,6 @@ import { useUnits } from '../../data/useCurrentUser';
 import { formatNumber, formatSignedNumber } from '../../format/number';
 import { formatDate } from '../../format/time';
 import { createThemedStyles } from '../../theme';
-import { summarizeSeries } from './charts/summary';
-import { TrendChart } from './charts/TrendChart';
-import { useChartSelection } from './charts/useChartSelection';
-import { ChartPlaceholder } from './ChartPlaceholder';
 
 const MIN_RANGE_KMH = 1;
 

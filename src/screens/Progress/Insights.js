@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { WeeklyBarChart } from '../../components/charts/WeeklyBarChart';
+import { WeeklyCard } from '../../components/charts/WeeklyCard';
 import { PremiumLock } from '../../components/PremiumLock';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { formatNumber } from '../../format/number';
 import { useTheme } from '../../theme';
-import { WeeklyBarChart } from './charts/WeeklyBarChart';
 import { PredictionCard } from './PredictionCard';
-import { WeeklyCard } from './WeeklyCard';
 import { ZoneCard } from './ZoneCard';
 
 const MIN_RANGE_CELLS = 5;

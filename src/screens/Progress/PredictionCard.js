@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { EmptyChartCard } from '../../components/charts/ChartPlaceholder';
+import { Explanation } from '../../components/charts/Explanation';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { formatClock } from '../../format/time';
-import { EmptyChartCard } from './ChartPlaceholder';
-import { Explanation } from './Explanation';
 
 /** @param {{predictions: import('../../data/generated/schema').RacePrediction[]}} props */
 export function PredictionCard({ predictions }) {

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { WeeklyBarChart } from '../../components/charts/WeeklyBarChart';
+import { WeeklyCard } from '../../components/charts/WeeklyCard';
 import { Stat, StatRow } from '../../components/Stat';
 import { useUnits } from '../../data/useCurrentUser';
 import { usePreferences } from '../../data/usePreferences';
 import { formatNumber } from '../../format/number';
 import { useTheme } from '../../theme';
-import { WeeklyBarChart } from './charts/WeeklyBarChart';
-import { WeeklyCard } from './WeeklyCard';
 
 const MIN_RANGE_BPM = 10;
 const MIN_RANGE_KG = 2;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { EmptyChartCard } from '../../components/charts/ChartPlaceholder';
+import { Explanation } from '../../components/charts/Explanation';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { formatDuration } from '../../format/time';
 import { createThemedStyles, useTheme } from '../../theme';
-import { EmptyChartCard } from './ChartPlaceholder';
-import { Explanation } from './Explanation';
 
 const ZONES = ['recovery', 'easy', 'tempo', 'threshold', 'intervals'];
 const TARGET_EASY_PERCENT = 80;

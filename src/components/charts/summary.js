@@ -1,5 +1,5 @@
-import { formatDate } from '../../../format/time';
-import { i18n } from '../../../i18n';
+import { formatDate } from '../../format/time';
+import { i18n } from '../../i18n';
 
 /**
  * Describes a series in words: its ends and its highest value.

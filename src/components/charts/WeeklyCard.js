@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Stat } from '../../components/Stat';
-import { Text } from '../../components/Text';
 import { formatNumber } from '../../format/number';
 import { formatDate } from '../../format/time';
 import { createThemedStyles } from '../../theme';
-import { summarizeSeries } from './charts/summary';
-import { TrendChart } from './charts/TrendChart';
-import { useChartSelection } from './charts/useChartSelection';
+import { Card } from '../Card';
+import { Stat } from '../Stat';
+import { Text } from '../Text';
 import { ChartPlaceholder, EmptyChartCard } from './ChartPlaceholder';
 import { Explanation } from './Explanation';
+import { summarizeSeries } from './summary';
+import { TrendChart } from './TrendChart';
+import { useChartSelection } from './useChartSelection';
 
 /**
  * A weekly series with a read-out of its selected week, and its states for zero points and one.

@@ -2,9 +2,9 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { formatDate } from '../../../format/time';
-import { createThemedStyles } from '../../../theme';
+import { formatDate } from '../../format/time';
+import { createThemedStyles } from '../../theme';
+import { Text } from '../Text';
 import { CHART_MAX_VALUE, findNearestIndex } from './geometry';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
-import { Card } from '../../components/Card';
-import { getHexagonPoints } from '../../components/Hexagon';
-import { Text } from '../../components/Text';
 import { createThemedStyles, useTheme } from '../../theme';
+import { Card } from '../Card';
+import { getHexagonPoints } from '../Hexagon';
+import { Text } from '../Text';
 
 const MARKERS = [
   [14, 52],

@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
-import { Text } from '../../../components/Text';
-import { useTheme } from '../../../theme';
+import { useTheme } from '../../theme';
+import { Text } from '../Text';
 import { BARE_CHART_PROPS, ChartFrame } from './ChartFrame';
 import { CHART_MAX_VALUE, positionLinePoints, scaleLineValues } from './geometry';
 

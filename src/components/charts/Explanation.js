@@ -1,5 +1,5 @@
-import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme';
+import { Text } from '../Text';
 
 /** The sentence that ends a card and says what its chart means. */
 export function Explanation({ text }) {

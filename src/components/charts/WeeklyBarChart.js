@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { useTheme, withOpacity } from '../../../theme';
+import { useTheme, withOpacity } from '../../theme';
 import { BARE_CHART_PROPS, ChartFrame } from './ChartFrame';
 import { positionBars, scaleBarValues } from './geometry';
 
