@@ -35,7 +35,7 @@ function ActiveBar() {
         <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="onAccent" numberOfLines={1} isTabular>
+        <Text variant="caption" color="onAccent" isTabular>
           {[t(`bar.statuses.${status}`), distance].filter(Boolean).join(' · ')}
         </Text>
       </View>

@@ -44,7 +44,7 @@ function WorkoutClock() {
  */
 export function ExerciseFrame({ block, action, timer, onFinish, children }) {
   const { t } = useTranslation('recording');
-  const { isNarrow } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
   const { updateExercises } = useRecorder();
   const [isSwapping, setIsSwapping] = useState(false);
@@ -57,6 +57,8 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
     number: block.exerciseIndex + 1,
     count: block.exercises.length,
   };
+  // With little room the checklist comes before the cues.
+  const isCramped = isNarrow || isLargeText;
   const isLastExercise = isLastBlock && position.number === position.count;
 
   function skipExercise() {
@@ -67,6 +69,9 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
 
   const finishButton = action ? (
     <IconButton icon={Flag} label={t('live.finish')} onPress={onFinish} />
+  ) : null;
+  const cues = exercise ? (
+    <Text color="textSecondary">{exercise.cues.slice(0, SHOWN_CUE_COUNT).join(' ')}</Text>
   ) : null;
   const header = (
     <LiveTopBar trailing={useRecordingField('status') === 'recording' ? finishButton : null}>
@@ -93,7 +98,7 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
       <Card style={styles.figureCard}>
         <ExerciseFigure
           exercise={exercise}
-          height={FIGURE_HEIGHTS[block.isGuided ? 'guided' : 'checklist'] * (isNarrow ? 0.6 : 1)}
+          height={FIGURE_HEIGHTS[block.isGuided ? 'guided' : 'checklist'] * (isCramped ? 0.6 : 1)}
         />
       </Card>
       <View style={styles.titleRow}>
@@ -108,10 +113,9 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
           onPress={() => setIsSwapping(true)}
         />
       </View>
-      {exercise ? (
-        <Text color="textSecondary">{exercise.cues.slice(0, SHOWN_CUE_COUNT).join(' ')}</Text>
-      ) : null}
+      {isCramped ? null : cues}
       {children}
+      {isCramped ? cues : null}
       <SwapSheet
         prescription={prescription}
         isVisible={isSwapping}

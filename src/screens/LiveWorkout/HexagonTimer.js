@@ -10,7 +10,7 @@ const STROKE_WIDTH = 12;
  */
 export function HexagonTimer({ fraction, color, children }) {
   const { colors, isNarrow } = useTheme();
-  const size = isNarrow ? 216 : 288;
+  const size = isNarrow ? 184 : 288;
   const radius = (size - STROKE_WIDTH) / 2;
   const corners = Array.from({ length: 6 }, (_, index) => {
     const angle = (index * Math.PI) / 3;

@@ -29,13 +29,17 @@ function LiveMap({ paddingTop }) {
       route={useRecordingField('route')}
       position={useRecordingField('position')}
       paddingTop={paddingTop + sizes.touchTarget}
-      paddingBottom={radii.hero}
+      paddingBottom={radii.hero + sizes.touchTarget}
       style={StyleSheet.absoluteFill}
     />
   );
 }
 
-function MapPills() {
+function SignalPill() {
+  return <GpsPill quality={useRecordingField('gpsQuality')} style={useStyles().signalPill} />;
+}
+
+function CellPills() {
   const { t } = useTranslation('recording');
   const styles = useStyles();
   const cells = useRecordingField('cells');
@@ -45,7 +49,6 @@ function MapPills() {
 
   return (
     <View style={styles.pills}>
-      <GpsPill quality={useRecordingField('gpsQuality')} />
       <Pill icon={Hexagon} tone="accent" label={t('live.cells', { count: cells.length })} />
       {targets.length > 0 ? (
         <Pill
@@ -66,8 +69,9 @@ export function RunView({ onFinish }) {
       <View style={[styles.mapArea, { paddingTop: top }]}>
         <LiveMap paddingTop={top} />
         <LiveTopBar>
-          <MapPills />
+          <SignalPill />
         </LiveTopBar>
+        <CellPills />
       </View>
       <View style={styles.panel}>
         <BlockHeader />
@@ -83,15 +87,22 @@ export function RunView({ onFinish }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isNarrow, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText, isNarrow, radii, spacing }) => ({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: spacing.sm },
-  mapArea: { flexGrow: 1, minHeight: 200, paddingBottom: radii.hero },
+  mapArea: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minHeight: isLargeText ? 320 : 200,
+    paddingBottom: radii.hero,
+  },
+  signalPill: { alignSelf: 'center' },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingVertical: 6,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
   },
   panel: {
     gap: isNarrow ? spacing.sm : spacing.md,
