@@ -78,10 +78,10 @@ export function WeekdayLabels({ dates }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  day: { flex: 1, alignItems: 'center', gap: 1 },
+  day: { flex: 1, alignItems: 'center' },
   number: {
-    width: 36,
-    height: 36,
+    width: 34,
+    height: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

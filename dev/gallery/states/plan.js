@@ -14,7 +14,7 @@ import {
 import { buildSession, PLAN_ID } from '../../../test/builders/session';
 import { buildNoKeepAlive } from '../../../test/builders/territory';
 import { buildAssessment } from '../../../test/builders/training';
-import { buildErrorRecord, PENDING, UNREACHABLE } from '../../api/memoryApi';
+import { buildErrorRecord, PENDING } from '../../api/memoryApi';
 
 const SESSION_ROUTE = 'GET /sessions/{sessionId}';
 const NO_PLAN = buildErrorRecord(404, 'plan_not_found');
@@ -134,7 +134,7 @@ const homeStates = [
   createHomeState('locked', buildInactiveHome('locked')),
   createHomeState('offline', buildHome(), { play: goOffline }),
   createHomeState('loading', PENDING),
-  createHomeState('error', UNREACHABLE),
+  createHomeState('error', buildErrorRecord()),
 ];
 
 const sessionStates = [

@@ -38,7 +38,7 @@ func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
 		session = g.buildRace()
 	case g.layout.runs.contains(d.weekdayIndex):
 		session = g.buildRun(d)
-	case g.optionalDays.contains(d.weekdayIndex) && !d.isReduced:
+	case g.isOptionalDay(d):
 		session = g.buildOptionalSession(selector)
 	}
 	if g.isStrengthDay(d) {
@@ -64,12 +64,7 @@ func (g *generator) scheduleDay(date time.Time, week planWeek) (Session, bool) {
 
 // buildRun returns the day's run, which has no blocks if a reduced week drops it.
 func (g *generator) buildRun(d day) Session {
-	week := d.week.minutes
-	if d.isReduced {
-		week = g.sizeWeek(d.weekMin, d.week, d.allowsLongRun)
-	}
-	// Dropping a run from a reduced week must not make another the longest.
-	runMin := min(week[d.weekdayIndex], slices.Max(d.week.minutes[:]))
+	runMin := g.sizeRun(d.dayLoad, d.week, d.weekdayIndex)
 	switch {
 	case runMin == 0:
 		return Session{}
@@ -99,12 +94,12 @@ func (g *generator) buildRun(d day) Session {
 	}
 
 	if isLongRun {
-		return g.buildLongRun(d, runMin, week.sum())
+		return g.buildLongRun(d, runMin)
 	}
 	if g.isRetestDue(d) {
 		return g.buildTest(runMin)
 	}
-	if session, ok := g.buildQualityRun(d, runMin, week.sum()); ok {
+	if session, ok := g.buildQualityRun(d, runMin); ok {
 		return session
 	}
 	return g.buildEasyRun(d, runMin)
@@ -155,6 +150,19 @@ func (g *generator) addStrength(session Session, d day, selector exerciseSelecto
 	}
 	session.Blocks = append(session.Blocks, block)
 	return session
+}
+
+// isOptionalDay refuses an optional session that would take the rest day of the
+// required ones after it, which can happen when the layout has just changed.
+func (g *generator) isOptionalDay(d day) bool {
+	if d.isReduced || !g.optionalDays.contains(d.weekdayIndex) {
+		return false
+	}
+	followingCount := 0
+	for (g.layout.runs | g.layout.strength).contains((d.weekdayIndex + followingCount + 1) % daysPerWeek) {
+		followingCount++
+	}
+	return countConsecutiveDays(g.records, d.date, -1)+followingCount < daysPerWeek-1
 }
 
 // buildOptionalSession returns a brisk walk for Fitness, and otherwise mobility.

@@ -48,9 +48,9 @@ func checkHardSpacing(g generation) error {
 func checkStrengthTiming(g generation) error {
 	for index, week := range g.listWeeks() {
 		strengthCount := len(filterSessions(week, hasStrength))
-		// Few days, or the previous month's last session, can leave room for only one.
+		// Few days, or the session just before this generation, can leave room for only one.
 		minCount := 2
-		if len(g.input.Runner.TrainingWeekdays) <= 4 || index == 0 {
+		if len(g.input.Runner.TrainingWeekdays) <= 4 || index == 0 || g.getWeekStart(index).Equal(g.input.FirstDate) {
 			minCount = 1
 		}
 		if strengthCount > 2 || (strengthCount < minCount && g.isOrdinary(g.getWeekStart(index), 7)) {

@@ -1,9 +1,11 @@
 package planner_test
 
 import (
+	"errors"
 	"flag"
 	"fmt"
 	"reflect"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -12,6 +14,10 @@ import (
 )
 
 var historyCount = flag.Uint64("histories", 60, "number of random 24-month histories to check")
+
+// rareSeeds reach cases that a small sample misses: a layout change beside an
+// optional walk, and a taper or return that starts within a plan week.
+var rareSeeds = []uint64{203, 1332, 2656, 2723, 6770}
 
 // invariants return nil if a generation satisfies them.
 var invariants = []struct {
@@ -39,12 +45,16 @@ var invariants = []struct {
 func TestInvariantsHoldOverRandomHistories(t *testing.T) {
 	violations := make([]error, len(invariants))
 	generationCount := 0
+	seeds := slices.Clone(rareSeeds)
 	for seed := range *historyCount {
+		seeds = append(seeds, seed)
+	}
+	for _, seed := range seeds {
 		err := newSimulator(seed).simulateHistory(func(g generation) {
 			generationCount++
 			for index, invariant := range invariants {
-				if err := invariant.check(g); err != nil && violations[index] == nil {
-					violations[index] = fmt.Errorf("seed %d, month %d: %w", seed, g.month.MonthIndex, err)
+				if err := invariant.check(g); err != nil {
+					violations[index] = errors.Join(violations[index], fmt.Errorf("seed %d, month %d: %w", seed, g.month.MonthIndex, err))
 				}
 			}
 		})

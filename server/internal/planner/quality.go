@@ -78,21 +78,21 @@ func (g *generator) isLongTempoWeek(d day) bool {
 	}
 }
 
-func (g *generator) buildLongTempoRun(d day, runMin, weekMin int) (Session, bool) {
+func (g *generator) buildLongTempoRun(d day, runMin int) (Session, bool) {
 	if !g.isLongTempoWeek(d) || len(g.listWeekQuality(d)) >= g.countAllowedQuality(d) {
 		return Session{}, false
 	}
-	return g.buildWorkout(d, TypeLong, runMin, weekMin)
+	return g.buildWorkout(d, TypeLong, runMin)
 }
 
 // buildQualityRun returns false if no format fits runMin.
-func (g *generator) buildQualityRun(d day, runMin, weekMin int) (Session, bool) {
+func (g *generator) buildQualityRun(d day, runMin int) (Session, bool) {
 	weekQuality := g.listWeekQuality(d)
 	for _, sessionType := range g.rankQualityTypes(d) {
 		if slices.ContainsFunc(weekQuality, func(record Record) bool { return record.Type == sessionType }) {
 			continue
 		}
-		if session, ok := g.buildWorkout(d, sessionType, runMin, weekMin); ok {
+		if session, ok := g.buildWorkout(d, sessionType, runMin); ok {
 			return session, true
 		}
 	}
@@ -112,7 +112,7 @@ func (g *generator) rankQualityTypes(d day) []SessionType {
 	return slices.Concat(mix[weekNumber%len(mix):], mix, generalMix)
 }
 
-func (g *generator) buildWorkout(d day, sessionType SessionType, runMin, weekMin int) (Session, bool) {
+func (g *generator) buildWorkout(d day, sessionType SessionType, runMin int) (Session, bool) {
 	zone, purpose := qualityZones[sessionType], qualityZones[sessionType].purpose
 	switch {
 	case sessionType == TypeLong:
@@ -135,7 +135,7 @@ func (g *generator) buildWorkout(d day, sessionType SessionType, runMin, weekMin
 	masTier := findMasTier(g.masKmh)
 	limit := zone.limits[masTier]
 	weekPercent := min(zone.weekPercent, maxHardPercent/g.countQualitySessions(g.weeklyRunSec))
-	limit.workSec = min(limit.workSec, weekMin*secPerMin*weekPercent/100) * dosePercent / 100
+	limit.workSec = min(limit.workSec, min(d.weekMin, g.sumWeekMin(d.week))*secPerMin*weekPercent/100) * dosePercent / 100
 
 	format, bouts := g.selectFormat(d, sessionType, limit, runMin*secPerMin-minWarmUpSec-minCoolDownSec)
 	if bouts == nil {

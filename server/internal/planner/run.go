@@ -106,8 +106,8 @@ func (g *generator) buildStridesBlocks(runMin int) []Block {
 	return blocks
 }
 
-func (g *generator) buildLongRun(d day, runMin, weekMin int) Session {
-	session, ok := g.buildLongTempoRun(d, runMin, weekMin)
+func (g *generator) buildLongRun(d day, runMin int) Session {
+	session, ok := g.buildLongTempoRun(d, runMin)
 	if !ok {
 		session = g.newEasySession(TypeLong, FormatLongRun, Reason{Code: ReasonLongRun}, g.buildContinuousBlocks(d, runMin)...)
 	}

@@ -210,7 +210,13 @@ func (g generation) isOrdinary(firstDate time.Time, dayCount int) bool {
 	followsOtherDays := slices.ContainsFunc(g.input.History, func(record planner.Record) bool {
 		return countDays(record.Date, firstDate) < 7 && !record.IsOptional && !slices.Contains(g.input.Runner.TrainingWeekdays, getISOWeekday(record.Date))
 	})
-	return !g.isInterrupted(firstDate, dayCount) && !followsOtherDays && !slices.ContainsFunc(nearby, func(session planner.Session) bool {
+	// The month may start on the last day of a return or of the recovery from a race.
+	followsBreak := slices.ContainsFunc(g.input.Pauses, func(pause planner.Pause) bool {
+		return !pause.EndDate.After(firstDate) && countDays(pause.EndDate, firstDate) <= 14
+	}) || slices.ContainsFunc(g.input.History, func(record planner.Record) bool {
+		return record.Type == planner.TypeRace && countDays(record.Date, firstDate) <= 21
+	})
+	return !g.isInterrupted(firstDate, dayCount) && !followsOtherDays && !followsBreak && !slices.ContainsFunc(nearby, func(session planner.Session) bool {
 		return hasReason(session.Reasons, planner.ReasonTaper, planner.ReasonReturnWeek, planner.ReasonEasedWeek,
 			planner.ReasonRaceRecovery, planner.ReasonHardDaysSpaced)
 	})

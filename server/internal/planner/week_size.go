@@ -90,6 +90,27 @@ func (g *generator) sizeWeek(totalMin int, planned planWeek, hasLongRun bool) we
 	return week
 }
 
+// sizeRun returns one day's run under its load, or 0 if a reduced week drops it.
+func (g *generator) sizeRun(load dayLoad, week planWeek, weekdayIndex int) int {
+	if !load.isReduced {
+		return week.minutes[weekdayIndex]
+	}
+	// Dropping one run must not make another the week's longest.
+	return min(g.sizeWeek(load.weekMin, week, load.allowsLongRun)[weekdayIndex], slices.Max(week.minutes[:]))
+}
+
+// sumWeekMin returns a plan week's volume after the reductions of its days.
+func (g *generator) sumWeekMin(week planWeek) int {
+	totalMin := 0
+	for dayIndex := range daysPerWeek {
+		date := addDays(week.startDate, dayIndex)
+		if weekdayIndex := getWeekdayIndex(date); g.layout.runs.contains(weekdayIndex) {
+			totalMin += g.sizeRun(g.calculateLoad(date, week), week, weekdayIndex)
+		}
+	}
+	return totalMin
+}
+
 // weighRuns returns each run's relative duration. It drops the least important
 // runs while totalMin cannot give each the minimum duration.
 func (g *generator) weighRuns(totalMin int) [daysPerWeek]int {

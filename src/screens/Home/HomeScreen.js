@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { KeepAliveCard } from '../../components/KeepAliveCard';
 import { MonthOutlineCard } from '../../components/MonthOutlineCard';
-import { QueryPlaceholder } from '../../components/QueryView';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useGetHomeQuery } from '../../data/api/plan';
 import { formatWeekKind } from '../../format/plan';
-import { createThemedStyles } from '../../theme';
 import { HomeHero } from './HomeHero';
 import { PromptCard } from './PromptCard';
 import { Shortcuts } from './Shortcuts';
@@ -42,7 +40,6 @@ function HomeSkeleton() {
 }
 
 function HomeContent({ home }) {
-  const styles = useStyles();
   const hasWeek = home.state === 'active' || home.week.sessions.length > 0;
 
   return (
@@ -54,10 +51,8 @@ function HomeContent({ home }) {
         <PromptCard key={prompt.kind} prompt={prompt} />
       ))}
       {home.lockedMonth ? <MonthOutlineCard outline={home.lockedMonth} /> : null}
-      <View style={styles.tiles}>
-        <KeepAliveCard style={styles.tile} />
-        <StreakCard home={home} style={styles.tile} />
-      </View>
+      <KeepAliveCard />
+      <StreakCard home={home} />
       {hasWeek ? <WeekList week={home.week} today={home.today} /> : null}
       <Shortcuts hasPlan={Boolean(home.plan)} />
       <TrainingTools state={home.state} />
@@ -89,8 +84,3 @@ export function HomeScreen() {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 240 },
-}));

@@ -24,6 +24,6 @@ export function WeekStrip({ week, today }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -6, marginBottom: -6 },
+  strip: { marginHorizontal: -6, marginBottom: -4 },
   days: { flexDirection: 'row' },
 });

@@ -60,7 +60,7 @@ export function MonthCalendar({ weeks, today }) {
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { gap: 0, paddingHorizontal: spacing.xs },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', marginBottom: spacing.xs },
   emptyDay: { flex: 1 },
   legend: {
     flexDirection: 'row',

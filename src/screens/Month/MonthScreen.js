@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
@@ -8,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { PageTitle } from '../../components/PageTitle';
 import { PlanQueryView } from '../../components/PlanQueryView';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -27,6 +23,7 @@ import { formatReasons } from '../../format/session';
 import { formatDuration } from '../../format/time';
 import { createThemedStyles } from '../../theme';
 import { MonthCalendar } from './MonthCalendar';
+import { MonthTitle } from './MonthTitle';
 import { listMonthWeeks } from './monthWeeks';
 
 function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } }) {
@@ -74,7 +71,7 @@ function MonthWeek({ week: { planDates, sessions, runSec }, today }) {
   );
 }
 
-function MonthContent({ plan }) {
+function MonthContent({ plan, onSelectPlan }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const weeks = listMonthWeeks(plan);
@@ -82,10 +79,7 @@ function MonthContent({ plan }) {
 
   return (
     <>
-      <PageTitle
-        overline={`${t(`goals.${plan.goal}`)} · ${formatDateRange(plan.startDate, plan.endDate)}`}
-        title={t('month', { monthIndex: plan.monthIndex })}
-      />
+      <MonthTitle plan={plan} onSelectPlan={onSelectPlan} />
       <MonthSummary plan={plan} />
       {explanation ? <Notice icon={Info} message={explanation} /> : null}
       <MonthCalendar weeks={weeks} today={plan.today} />
@@ -118,39 +112,16 @@ function MonthSkeleton() {
 }
 
 export function MonthScreen() {
-  const { t } = useTranslation('plan');
   const [planId, setPlanId] = useState(null);
   const currentQuery = useGetCurrentPlanQuery();
   const otherQuery = useGetPlanQuery({ planId }, { skip: planId === null });
 
   const query = planId === null ? currentQuery : otherQuery;
-  const { previousPlanId, nextPlanId } = query.currentData ?? {};
-
-  const header = (
-    <TopBar>
-      {previousPlanId || nextPlanId ? (
-        <>
-          <IconButton
-            icon={ArrowLeft}
-            label={t('monthView.previous')}
-            isDisabled={!previousPlanId}
-            onPress={() => setPlanId(previousPlanId)}
-          />
-          <IconButton
-            icon={ArrowRight}
-            label={t('monthView.next')}
-            isDisabled={!nextPlanId}
-            onPress={() => setPlanId(nextPlanId)}
-          />
-        </>
-      ) : null}
-    </TopBar>
-  );
 
   return (
-    <Screen header={header} onRefresh={query.refetch}>
+    <Screen header={<TopBar />} onRefresh={query.refetch}>
       <PlanQueryView query={query} skeleton={<MonthSkeleton />}>
-        {plan => <MonthContent plan={plan} />}
+        {plan => <MonthContent plan={plan} onSelectPlan={setPlanId} />}
       </PlanQueryView>
     </Screen>
   );

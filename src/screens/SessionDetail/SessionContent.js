@@ -114,12 +114,12 @@ export function SessionContent({ session }) {
       {explanation ? (
         <Notice icon={Lightbulb} title={t('session.why')} message={explanation} />
       ) : null}
+      {session.raceSplits ? <RaceSplits splits={session.raceSplits} /> : null}
       <Card isList>
         {groupBlocks(session.blocks).map((group, index) => (
           <BlockGroup key={index} group={group} />
         ))}
       </Card>
-      {session.raceSplits ? <RaceSplits splits={session.raceSplits} /> : null}
       {session.lesson ? <LessonLink lesson={session.lesson} /> : null}
       {session.blocks.some(block => block.pace) ? (
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,0 +1,142 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildErrorRecord } from '../../../dev/api/memoryApi';
+import { buildAnamnesis, buildUser } from '../../../test/builders/account';
+import {
+  buildHome,
+  buildHomeWeek,
+  buildInactiveHome,
+  buildPlan,
+  buildWeekSessions,
+} from '../../../test/builders/plan';
+import { buildSession } from '../../../test/builders/session';
+import { renderScreen } from '../../../test/renderScreen';
+import { HomeScreen } from './HomeScreen';
+
+const [easyRun, intervals, hybrid] = buildWeekSessions();
+
+function renderHome(home, { records, ...options } = {}) {
+  return renderScreen(HomeScreen, { records: { 'GET /home': home, ...records }, ...options });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test.each([
+  'Month 2 · Performance · Build week',
+  'Level 3',
+  '3,480 XP',
+  '6-week streak',
+  '1 of 4 done',
+])('shows "%s"', async text => {
+  await renderHome(buildHome());
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('gives the target pace in the runner’s units', async () => {
+  await renderHome(buildHome(), { user: buildUser({ units: 'imperial' }) });
+
+  expect(await screen.findByText('7:19')).toBeOnTheScreen();
+});
+
+test('starts today’s session', async () => {
+  const { destinations } = await renderHome(buildHome());
+
+  await pressButton('Start session');
+
+  expect(destinations).toEqual([{ name: 'StartWorkout', params: { sessionId: intervals.id } }]);
+});
+
+test('starts a planned retest in the test flow', async () => {
+  const { destinations } = await renderHome(buildHome({ nextSession: buildSession('test') }));
+
+  await pressButton('Start the test');
+
+  expect(destinations).toEqual([{ name: 'TestIntro' }]);
+});
+
+test('on a rest day, shows the next session without starting it', async () => {
+  await renderHome(buildHome({ nextSession: hybrid, week: buildHomeWeek([easyRun, hybrid]) }));
+
+  expect(await screen.findByText('Rest today')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
+});
+
+test('opens a session from the week strip', async () => {
+  const { destinations } = await renderHome(buildHome());
+
+  await pressButton('Monday 11 Jan, Easy run, Done');
+
+  expect(destinations).toEqual([{ name: 'SessionDetail', params: { sessionId: easyRun.id } }]);
+});
+
+test.each([
+  [{ kind: 'monthReview' }, /Your month in review/, { name: 'MonthReview' }],
+  [{ kind: 'retest', dayCount: 32 }, /Your paces are 32 days old/, { name: 'TestIntro' }],
+  [{ kind: 'screening' }, /Review your health answers/, { name: 'EditScreening' }],
+  [
+    { kind: 'idle', dayCount: 8 },
+    /No workout for 8 days/,
+    { name: 'CheckIn', params: { idleDayCount: 8 } },
+  ],
+])('follows the prompt %j', async (prompt, name, expected) => {
+  const { destinations } = await renderHome(buildHome({ prompts: [prompt] }));
+
+  await pressButton(name);
+
+  expect(destinations).toEqual([expected]);
+});
+
+test.each([
+  ['noPlan', 'Get my plan', 'TestIntro'],
+  ['paused', 'Manage the pause', 'PausePlan'],
+  ['locked', 'See Premium', 'Paywall'],
+])('in the state %s, "%s" opens %s', async (state, buttonName, screenName) => {
+  const { destinations } = await renderHome(buildInactiveHome(state));
+
+  await pressButton(buttonName);
+
+  expect(destinations).toEqual([{ name: screenName }]);
+});
+
+test('offers an uncleared runner the walking plan instead of the test', async () => {
+  const user = buildUser({ anamnesis: buildAnamnesis({ clearedToExercise: false }) });
+
+  await renderHome(buildInactiveHome('noPlan'), { user });
+
+  expect(await screen.findByText('Start with a walking plan')).toBeOnTheScreen();
+});
+
+test('outlines the month that needs Premium', async () => {
+  await renderHome(buildInactiveHome('locked'));
+
+  expect(await screen.findByText('About 3 h 18 min of running a week')).toBeOnTheScreen();
+});
+
+test('shows the repeated first month', async () => {
+  const records = { 'POST /plans/repeat': buildPlan() };
+  const { api } = await renderHome(buildInactiveHome('locked'), { records });
+  const repeatButton = await screen.findByRole('button', { name: 'Repeat month 1 for free' });
+  api.setRecord('GET /home', buildHome());
+
+  fireEvent.press(repeatButton);
+
+  expect(await screen.findByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+});
+
+test('caches the next session for use without a connection', async () => {
+  const { api } = await renderHome(buildHome());
+
+  await waitFor(() =>
+    expect(api.getRequests('GET /sessions/{sessionId}')[0].path).toBe(`/sessions/${intervals.id}`),
+  );
+});
+
+test('offers a free run when the plan does not load', async () => {
+  const { destinations } = await renderHome(buildErrorRecord());
+
+  await pressButton('Free run');
+
+  expect(destinations).toEqual([{ name: 'StartWorkout' }]);
+});
