@@ -10,7 +10,6 @@ export const {
   useGetSessionQuery,
   useListMoveOptionsQuery,
   useMoveSessionMutation,
-  usePrefetch: usePrefetchPlan,
   useRepeatFirstMonthMutation,
   useRestoreSessionMutation,
   useSkipSessionMutation,

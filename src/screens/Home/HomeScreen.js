@@ -7,13 +7,13 @@ import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useGetHomeQuery } from '../../data/api/plan';
+import { useSession } from '../../data/useSession';
 import { formatWeekKind } from '../../format/plan';
 import { HomeHero } from './HomeHero';
 import { PromptCard } from './PromptCard';
 import { Shortcuts } from './Shortcuts';
 import { StreakCard } from './StreakCard';
 import { TrainingTools } from './TrainingTools';
-import { usePrefetchSessions } from './usePrefetchSessions';
 import { WeekList } from './WeekList';
 import { WeekStrip } from './WeekStrip';
 
@@ -64,7 +64,8 @@ export function HomeScreen() {
   const { t } = useTranslation('plan');
   const query = useGetHomeQuery();
   const home = query.currentData;
-  usePrefetchSessions(home);
+  // Caches the lesson and the last strength results, for a session that starts offline.
+  useSession(home?.nextSession?.id);
 
   return (
     <Screen onRefresh={query.refetch}>

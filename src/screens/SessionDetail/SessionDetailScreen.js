@@ -8,7 +8,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { showErrorToast, showToast } from '../../components/toast';
 import { TopBar } from '../../components/TopBar';
 import { useStartSession } from '../../components/useStartSession';
-import { useGetSessionQuery, useRestoreSessionMutation } from '../../data/api/plan';
+import { useRestoreSessionMutation } from '../../data/api/plan';
+import { useSession } from '../../data/useSession';
 import { SessionContent } from './SessionContent';
 import { SessionMenu } from './SessionMenu';
 
@@ -75,7 +76,7 @@ function SessionSkeleton() {
 }
 
 export function SessionDetailScreen({ route }) {
-  const query = useGetSessionQuery({ sessionId: route.params.sessionId });
+  const query = useSession(route.params.sessionId);
   const session = query.currentData;
   const hasMenu = session?.isEditable && session.status !== 'skipped';
 
