@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { createThemedStyles, InkTheme, useTheme } from '../../theme';
 import { getNeutralStyle, groupCellsByStyle } from './cellShapes';
-import { decodeRoute, getCellBoundary, listGridCells } from './geometry';
+import { decodeRoute, getCellBoundary, getInsetBoundary, listGridCells } from './geometry';
 import { fitCamera, getBounds, projectCoordinate, toPathData } from './projection';
 import { ShapePath } from './ShapePath';
 import { useLayoutSize } from './useLayoutSize';
@@ -44,7 +44,11 @@ const Drawing = memo(function Drawing({ route, cells = [], width, height }) {
       {groups.map(({ key, h3Indexes, style }) => (
         <ShapePath
           key={key}
-          pathData={toPathData(h3Indexes.map(getCellBoundary), camera, true)}
+          pathData={toPathData(
+            h3Indexes.map(key === 'neutral' ? getCellBoundary : getInsetBoundary),
+            camera,
+            true,
+          )}
           appearance={style}
           scale={isSmall ? 2 : 1}
         />

@@ -1,5 +1,6 @@
 import { withOpacity } from '../../theme';
-import { getCellBoundary, getCellCenter, mergeCells } from './geometry';
+import { getCellBoundary, getCellCenter, getInsetBoundary } from './geometry';
+import { mergeCells } from './mergeCells';
 import { isInBounds } from './projection';
 
 /**
@@ -33,7 +34,11 @@ export function getCellStyle({ state, daysLeft }, colors) {
         strokeWidth: 1.2,
       };
     case 'rival':
-      return { fillColor: withOpacity(rival, 0.32), strokeColor: rival, strokeWidth: 1.2 };
+      return {
+        fillColor: withOpacity(rival, 0.26),
+        strokeColor: withOpacity(rival, 0.75),
+        strokeWidth: 1,
+      };
     case 'atRisk':
       return {
         fillColor: withOpacity(mine, 0.16),
@@ -43,7 +48,7 @@ export function getCellStyle({ state, daysLeft }, colors) {
       };
     default:
       return {
-        fillColor: withOpacity(rival, 0.1),
+        fillColor: withOpacity(rival, 0.14),
         strokeColor: rival,
         strokeWidth: 2,
         isDashed: true,
@@ -71,24 +76,25 @@ export function groupCellsByStyle(cells, colors) {
     .sort((a, b) => DRAWING_ORDER.indexOf(a.state) - DRAWING_ORDER.indexOf(b.state));
 }
 
-function toHexagons(h3Indexes, key, style) {
+function toHexagons({ h3Indexes, key, style }, getBoundary) {
   return h3Indexes.map(h3Index => ({
     id: `${key}:${h3Index}`,
-    coordinates: getCellBoundary(h3Index),
+    coordinates: getBoundary(h3Index),
     ...style,
   }));
 }
 
-/** Smallest first, so that trimming from the start drops the least visible regions. */
 function toRegions({ h3Indexes, key, style }) {
-  return mergeCells(h3Indexes)
-    .sort((a, b) => a.coordinates.length - b.coordinates.length)
-    .map((region, index) => ({ id: `${key}:region${index}`, ...region, ...style }));
+  return mergeCells(h3Indexes).map((region, index) => ({
+    id: `${key}:region${index}`,
+    ...region,
+    ...style,
+  }));
 }
 
 /**
  * Returns at most MAX_POLYGON_COUNT polygons for the cells in `bounds`. To fit, it first omits the
- * neutral grid, then merges neighbours, then drops regions, rivals' before the user's own.
+ * neutral grid, then merges neighbours, then drops the smallest regions, rivals' first.
  * @param {{cells: MapCell[], gridCells: string[], bounds: object, colors: object}} input
  * @returns {import('../../services/interfaces/views').MapShape[]}
  */
@@ -99,11 +105,12 @@ export function buildCellShapes({ cells, gridCells, bounds, colors }) {
     return groups.flatMap(toRegions).slice(-MAX_POLYGON_COUNT);
   }
 
-  const hexagons = groups.flatMap(group => toHexagons(group.h3Indexes, group.key, group.style));
+  const hexagons = groups.flatMap(group => toHexagons(group, getInsetBoundary));
   const drawnIndexes = new Set(visibleCells.map(cell => cell.h3Index));
   const neutralIndexes = gridCells.filter(h3Index => !drawnIndexes.has(h3Index));
   if (hexagons.length + neutralIndexes.length > MAX_POLYGON_COUNT) {
     return hexagons;
   }
-  return [...toHexagons(neutralIndexes, 'neutral', getNeutralStyle(colors)), ...hexagons];
+  const grid = { key: 'neutral', h3Indexes: neutralIndexes, style: getNeutralStyle(colors) };
+  return [...toHexagons(grid, getCellBoundary), ...hexagons];
 }

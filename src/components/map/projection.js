@@ -11,12 +11,15 @@ const MIN_ZOOM = 3;
 const MAX_ZOOM = 18;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
-const wrapLongitude = degrees => degrees - 360 * Math.round(degrees / 360);
 const getWorldSize = zoom => TILE_SIZE * 2 ** zoom;
 
 function toMercatorY(latitude) {
   const radians = (clamp(latitude, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return -Math.asinh(Math.tan(radians)) / (2 * Math.PI);
+}
+
+export function wrapLongitude(degrees) {
+  return degrees - 360 * Math.round(degrees / 360);
 }
 
 export function clampZoom(zoom) {

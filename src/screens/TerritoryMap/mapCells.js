@@ -1,9 +1,9 @@
-import { getResolution, greatCircleDistance, isValidCell } from 'h3-js';
+import { getResolution, isValidCell } from 'h3-js';
 
-import { CELL_RESOLUTION, getCellCenter } from '../../components/map/geometry';
+import { CELL_RESOLUTION, getCellCenter, getDistanceM } from '../../components/map/geometry';
 import { countDaysUntil } from '../../format/territory';
 
-const FOCUS_RADIUS_KM = 2;
+const FOCUS_RADIUS_M = 2000;
 
 /** Returns `h3Index` if it names a cell; a deep link can carry anything. */
 export function parseCellIndex(h3Index) {
@@ -80,9 +80,8 @@ export function listHomeCoordinates({ center, expiryDays, lostCells }) {
   if (!center) {
     return lostCells.slice(0, 1).map(cell => getCellCenter(cell.h3Index));
   }
-  const toPair = ({ latitude, longitude }) => [latitude, longitude];
   const nearbyCoordinates = expiryDays
     .flatMap(day => day.h3Indexes.map(getCellCenter))
-    .filter(point => greatCircleDistance(toPair(point), toPair(center), 'km') <= FOCUS_RADIUS_KM);
+    .filter(point => getDistanceM(point, center) <= FOCUS_RADIUS_M);
   return [center, ...nearbyCoordinates];
 }
