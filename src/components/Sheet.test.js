@@ -1,11 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { renderScreen } from '../../test/renderScreen';
 import { ConfirmSheet } from './Sheet';
+import { showToast } from './toast';
 
 async function renderConfirmSheet() {
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   await renderScreen(() => (
-    <ConfirmSheet isVisible title="Discard?" message="It is lost." confirmTitle="Discard" {...handlers} />
+    <ConfirmSheet
+      isVisible
+      title="Discard?"
+      message="It is lost."
+      confirmTitle="Discard"
+      {...handlers}
+    />
   ));
   return handlers;
 }
@@ -25,4 +33,20 @@ test('closes without confirming on Cancel', async () => {
 
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('a toast outlives the sheet that showed it', async () => {
+  function SendingSheet() {
+    const [isVisible, setIsVisible] = useState(true);
+    function handleConfirm() {
+      showToast('Sent');
+      setIsVisible(false);
+    }
+    return <ConfirmSheet isVisible={isVisible} confirmTitle="Send" onConfirm={handleConfirm} />;
+  }
+  await renderScreen(SendingSheet);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
 });

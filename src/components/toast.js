@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -14,12 +15,27 @@ const APPEARANCES = {
   info: { Icon: Info, color: 'accentText' },
 };
 
+let visibleToast = null;
+
+function clearVisibleToast() {
+  visibleToast = null;
+}
+
+// A sheet's host unmounts with its sheet, often just after the toast that confirms the action.
+function moveVisibleToastToNextHost() {
+  if (visibleToast) {
+    Toast.show(visibleToast);
+    clearVisibleToast();
+  }
+}
+
 /**
  * @param {string} message
  * @param {keyof typeof APPEARANCES} [type]
  */
 export function showToast(message, type = 'success') {
-  Toast.show({ type, text1: message });
+  visibleToast = { type, text1: message, onHide: clearVisibleToast };
+  Toast.show(visibleToast);
 }
 
 /** @param {import('../data/apiError').ApiError} error */
@@ -51,6 +67,7 @@ const TOAST_CONFIG = Object.fromEntries(
 /** Draws toasts. The app has one, and so does each modal, which covers the app's. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => moveVisibleToastToNextHost, []);
   return (
     <InkTheme>
       <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />
