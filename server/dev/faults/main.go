@@ -7,11 +7,13 @@ package main
 import (
 	"context"
 	"errors"
+	"flag"
 	"fmt"
 	"io"
 	"log/slog"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 	"time"
 
@@ -47,6 +49,7 @@ var checks = []struct {
 	{"server killed during uploads", (*drill).checkServerCrash},
 	{"PostgreSQL crashed during uploads", (*drill).checkDatabaseCrash},
 	{"responses dropped after commit", (*drill).checkDroppedResponses},
+	{"accounts deleted during uploads", (*drill).checkDeletionDuringUploads},
 	{"SMTP server down", (*drill).checkMailOutage},
 	{"alerts across crashes", (*drill).checkAlertDelivery},
 	{"jobs after 40 days", (*drill).checkJobCatchUp},
@@ -54,8 +57,10 @@ var checks = []struct {
 }
 
 func main() {
+	nameFilter := flag.String("run", "", "run only the checks whose name contains this text")
+	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runChecks(ctx)
+	err := runChecks(ctx, *nameFilter)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -63,7 +68,7 @@ func main() {
 	}
 }
 
-func runChecks(ctx context.Context) (err error) {
+func runChecks(ctx context.Context, nameFilter string) (err error) {
 	scratchCluster, err := startCluster(ctx)
 	if err != nil {
 		return err
@@ -76,6 +81,9 @@ func runChecks(ctx context.Context) (err error) {
 
 	var failures []error
 	for index, check := range checks {
+		if !strings.Contains(check.name, nameFilter) {
+			continue
+		}
 		d := &drill{cluster: scratchCluster, binaryPath: binaryPath, databaseURL: scratchCluster.getURL(fmt.Sprint("drill_", index))}
 		if summary, err := d.runCheck(ctx, check.run); err != nil {
 			failures = append(failures, fmt.Errorf("FAIL  %s: %w", check.name, err))

@@ -18,6 +18,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"stridehold/server/dev/testbed"
+	"stridehold/server/internal/account/accounttest"
 	"stridehold/server/internal/apitest/scenario"
 )
 
@@ -108,5 +109,30 @@ func (d *drill) checkUploadsCountedOnce(ctx context.Context) error {
 		"SELECT (SELECT sum(xp) FROM users) - (SELECT sum(amount) FROM xp_awards)":                     0,
 		"SELECT (SELECT sum(points) FROM ranking_entries) - (SELECT sum(points_earned) FROM workouts)": 0,
 		"SELECT (SELECT count(*) FROM invasions) - (SELECT sum(retaken_count) FROM workouts)":          0,
+	})
+}
+
+// checkDeletionDuringUploads has each of many runners take the contested cells and delete their
+// account while others are taking those cells back. No request may need a retry.
+func (d *drill) checkDeletionDuringUploads(ctx context.Context) (string, error) {
+	runners, err := d.createRunners(uploadCount)
+	if err != nil {
+		return "", err
+	}
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.SetLimit(uploaderCount)
+	for _, runner := range runners {
+		group.Go(func() error {
+			return errors.Join(
+				runner.Call(groupCtx, "uploadWorkout", contestedRun.BuildUploadValues(), nil),
+				runner.Call(groupCtx, "deleteAccount", scenario.Values{"password": accounttest.Password}, nil))
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return "", err
+	}
+	return fmt.Sprintf("%d uploads and deletions without an error", uploadCount), d.checkCounts(ctx, map[string]int{
+		"SELECT count(*) FROM users": 0,
+		"SELECT count(*) FROM cells": 0,
 	})
 }

@@ -37,9 +37,6 @@ func (s *Service) deleteUser(ctx context.Context, user User) error {
 				return err
 			}
 		}
-		if err := revokeSessions(tx, "user_id = ?", user.ID); err != nil {
-			return err
-		}
 		if err := tx.Delete(&emailCode{}, "email = ?", user.Email).Error; err != nil {
 			return err
 		}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"slices"
 	"strings"
 	"time"
@@ -15,17 +16,26 @@ import (
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
+	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/ratelimit"
 )
 
-const exportFormatVersion = 1
+const (
+	exportFormatVersion = 1
+	exportTimeout       = 5 * time.Minute
+	// maxConcurrentExports keeps slow downloads, which each hold a connection, from draining the pool.
+	maxConcurrentExports = 2
+)
 
-var exportsByUser = ratelimit.Rule{Name: "exports_by_account", Limit: 5, Window: time.Hour}
+var (
+	exportsByUser  = ratelimit.Rule{Name: "exports_by_account", Limit: 5, Window: time.Hour}
+	errExportsBusy = apierror.New(http.StatusServiceUnavailable, "unavailable", "too many exports are in progress")
+)
 
 // ownerColumns are the references to users that make a row that user's own. Any other reference,
 // such as who took a cell, names a second person: it neither selects a row nor appears in one.
 var ownerColumns = []string{
-	"user_id", "owner_id", "previous_owner_id", "requester_id", "addressee_id", "blocker_id", "reporter_id",
+	"user_id", "owner_id", "previous_owner_id", "requester_id", "addressee_id",
 }
 
 var secretColumns = []string{"password_hash", "refresh_token_hash"}
@@ -44,15 +54,19 @@ type exportQuery struct {
 	conditions  []string
 }
 
-// AdmitExport counts one export against the user's limit. It is separate from WriteExport because
-// a refusal must precede the first byte of the response.
-func (s *Service) AdmitExport(ctx context.Context, userID uuid.UUID) error {
-	return s.limiter.Check(ctx, exportsByUser, userID.String())
-}
-
 // WriteExport streams all of the user's rows as one JSON document, from one snapshot. It finds the
 // tables in the schema, so a table added later is exported without a change here.
 func (s *Service) WriteExport(ctx context.Context, userID uuid.UUID, output io.Writer) error {
+	ctx, cancel := context.WithTimeout(ctx, exportTimeout)
+	defer cancel()
+	if !s.exportSlots.TryAcquire(1) {
+		return errExportsBusy
+	}
+	defer s.exportSlots.Release(1)
+	if err := s.limiter.Check(ctx, exportsByUser, userID.String()); err != nil {
+		return err
+	}
+
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		queries, err := buildExportQueries(tx)
 		if err != nil {

@@ -137,5 +137,5 @@ func replacePassword(tx *gorm.DB, caller Principal, passwordHash string) error {
 	if err := tx.Model(&User{ID: caller.UserID}).Update("password_hash", passwordHash).Error; err != nil {
 		return err
 	}
-	return revokeSessions(tx, "user_id = ? AND id <> ?", caller.UserID, caller.SessionID)
+	return tx.Delete(&authSession{}, "user_id = ? AND id <> ?", caller.UserID, caller.SessionID).Error
 }

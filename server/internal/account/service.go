@@ -44,11 +44,20 @@ type Service struct {
 	decoyPasswordHash string
 	// photoDecoders bounds memory: decoding the largest photo takes several hundred megabytes.
 	photoDecoders *semaphore.Weighted
+	exportSlots   *semaphore.Weighted
 }
 
 // NewService returns a service without hooks.
 func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outbox *mail.Outbox, config Config) (*Service, error) {
-	service := &Service{db: db, clock: clock, limiter: limiter, outbox: outbox, config: config, photoDecoders: semaphore.NewWeighted(1)}
+	service := &Service{
+		db:            db,
+		clock:         clock,
+		limiter:       limiter,
+		outbox:        outbox,
+		config:        config,
+		photoDecoders: semaphore.NewWeighted(1),
+		exportSlots:   semaphore.NewWeighted(maxConcurrentExports),
+	}
 	var err error
 	service.decoyPasswordHash, err = service.hashPassword("password", rand.Text())
 	return service, err

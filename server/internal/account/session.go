@@ -12,10 +12,8 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"stridehold/server/internal/apierror"
-	"stridehold/server/internal/database"
 )
 
 const (
@@ -23,10 +21,6 @@ const (
 	// sessionIdleTimeout restarts at each refresh, so an active user's session never expires.
 	sessionIdleTimeout = 365 * 24 * time.Hour
 )
-
-// SessionRevokedChannel is the NOTIFY channel that carries the id of each revoked session, after
-// sign-out, a password change or account deletion.
-const SessionRevokedChannel = "session_revoked"
 
 // ErrUnauthorized refuses a missing, malformed, expired or revoked token.
 var ErrUnauthorized = apierror.New(http.StatusUnauthorized, "unauthorized", "the token is missing, invalid, expired or revoked")
@@ -120,22 +114,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (Toke
 
 // CloseSession revokes the session of refreshToken, if there is one.
 func (s *Service) CloseSession(ctx context.Context, refreshToken string) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return revokeSessions(tx, "refresh_token_hash = ?", hashRefreshToken(refreshToken))
-	})
-}
-
-func revokeSessions(tx *gorm.DB, condition string, arguments ...any) error {
-	var sessions []authSession
-	if err := tx.Clauses(clause.Returning{}).Where(condition, arguments...).Delete(&sessions).Error; err != nil {
-		return err
-	}
-	for _, session := range sessions {
-		if err := database.Notify(tx, SessionRevokedChannel, session.ID.String()); err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.db.WithContext(ctx).Delete(&authSession{}, "refresh_token_hash = ?", hashRefreshToken(refreshToken)).Error
 }
 
 func (s *Service) issueTokens(session authSession, refreshToken string, now time.Time) (Tokens, error) {

@@ -3,8 +3,10 @@ package apierror
 
 import (
 	"errors"
-	"fmt"
+	"maps"
 	"net/http"
+	"slices"
+	"strings"
 	"time"
 )
 
@@ -45,7 +47,11 @@ func Conflict(code, message string) *Error {
 
 // InvalidFields reports rejected input, with a reason code for each field.
 func InvalidFields(fields map[string]string) *Error {
-	message := fmt.Sprintf("invalid fields: %v", fields)
+	var descriptions []string
+	for _, field := range slices.Sorted(maps.Keys(fields)) {
+		descriptions = append(descriptions, field+" ("+fields[field]+")")
+	}
+	message := "invalid fields: " + strings.Join(descriptions, ", ")
 	return &Error{Status: http.StatusBadRequest, Code: "validation_failed", Message: message, Fields: fields}
 }
 

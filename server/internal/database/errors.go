@@ -17,11 +17,6 @@ func IsUniqueViolation(err error) bool {
 	return hasSQLState(err, "23505")
 }
 
-// IsForeignKeyViolation reports whether err is a reference to a missing row.
-func IsForeignKeyViolation(err error) bool {
-	return hasSQLState(err, "23503")
-}
-
 // IsInvalidText reports whether PostgreSQL refused a NUL character or invalid UTF-8.
 func IsInvalidText(err error) bool {
 	return hasSQLState(err, "22021", "22P05")
@@ -32,8 +27,9 @@ func IsMissingDatabase(err error) bool {
 	return hasSQLState(err, "3D000")
 }
 
-// IsUnavailable reports whether PostgreSQL is unreachable, shutting down or out of connections.
-func IsUnavailable(err error) bool {
+// IsTransient reports whether a retry may succeed: PostgreSQL was unreachable, shutting down or out
+// of connections, or it broke a deadlock.
+func IsTransient(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError || hasSQLState(err, "57P01", "57P02", "57P03", "53300")
+	return isConnectError || hasSQLState(err, "57P01", "57P02", "57P03", "53300", "40P01")
 }

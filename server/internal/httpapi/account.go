@@ -16,10 +16,7 @@ func (h *Handlers) DeleteAccount(ctx context.Context, request generated.DeleteAc
 // ExportAccount implements GET /me/export.
 func (h *Handlers) ExportAccount(ctx context.Context, _ generated.ExportAccountRequestObject) (generated.ExportAccountResponseObject, error) {
 	userID := getUserID(ctx)
-	if err := h.Account.AdmitExport(ctx, userID); err != nil {
-		return nil, err
-	}
-	// ctx ends when this handler returns. The stream stops at its first failed write instead.
+	// ctx ends when this handler returns, which is before the stream is written.
 	streamCtx := context.WithoutCancel(ctx)
 	return exportStream(func(output io.Writer) error { return h.Account.WriteExport(streamCtx, userID, output) }), nil
 }

@@ -3,7 +3,9 @@ package httpapi_test
 import (
 	"bytes"
 	"compress/gzip"
+	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -17,6 +19,7 @@ import (
 	"stridehold/server/internal/apitest"
 	"stridehold/server/internal/application"
 	"stridehold/server/internal/database"
+	"stridehold/server/internal/httpapi"
 	"stridehold/server/internal/httpapi/generated"
 )
 
@@ -83,6 +86,22 @@ func TestPanicRevealsNothing(t *testing.T) {
 
 	response.RequireError(http.StatusInternalServerError, "internal_error")
 	assert.NotContains(t, string(response.Body), "internal detail")
+}
+
+func TestErrorAfterTheFirstByteFailsTheDownload(t *testing.T) {
+	server := apitest.NewServer(t)
+	server.Router.GET("/stream", func(c *gin.Context) {
+		c.String(http.StatusOK, "first part")
+		c.Writer.Flush()
+		httpapi.AbortWithError(c, errors.New("the second part failed"))
+	})
+	response, err := http.Get(server.URL + "/stream")
+	require.NoError(t, err)
+
+	_, err = io.ReadAll(response.Body)
+
+	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
+	assert.NoError(t, response.Body.Close())
 }
 
 func TestRequestLogHoldsTheRouteButNoPersonalData(t *testing.T) {

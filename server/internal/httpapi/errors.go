@@ -19,11 +19,23 @@ import (
 // statusClientClosedRequest keeps requests that the client abandoned out of the 5xx count.
 const statusClientClosedRequest = 499
 
+const isTruncatedKey = "isTruncated"
+
+// dropTruncatedResponses closes the connection after an error in the middle of a body. Ending the
+// response normally would hand the client a 200 with part of the data.
+func dropTruncatedResponses(c *gin.Context) {
+	c.Next()
+	if c.GetBool(isTruncatedKey) {
+		panic(http.ErrAbortHandler)
+	}
+}
+
 // AbortWithError answers with err in the API's error shape. An unexpected error is logged and
 // answered with a 5xx that reveals nothing about it.
 func AbortWithError(c *gin.Context, err error) {
 	apiError := recordError(c, err)
 	if c.Writer.Written() {
+		c.Set(isTruncatedKey, true)
 		c.Abort()
 		return
 	}
@@ -59,7 +71,7 @@ func toAPIError(err error) *apierror.Error {
 		return apierror.New(http.StatusBadRequest, "invalid_text", "text must be valid UTF-8 without NUL characters")
 	case errors.Is(err, context.Canceled):
 		return apierror.New(statusClientClosedRequest, "request_canceled", "the client closed the request")
-	case errors.Is(err, context.DeadlineExceeded), database.IsUnavailable(err):
+	case errors.Is(err, context.DeadlineExceeded), database.IsTransient(err):
 		return apierror.New(http.StatusServiceUnavailable, "unavailable", "the server cannot complete the request now")
 	default:
 		return apierror.New(http.StatusInternalServerError, "internal_error", "the server failed to complete the request")

@@ -54,7 +54,7 @@ func NewRouter(handlers *Handlers, options RouterOptions) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
-	router.Use(observeRequests(options.Log, options.Metrics), recoverPanics(), setDefaultHeaders)
+	router.Use(dropTruncatedResponses, observeRequests(options.Log, options.Metrics), recoverPanics(), setDefaultHeaders)
 	router.NoRoute(func(c *gin.Context) { AbortWithError(c, apierror.NotFound("route")) })
 
 	admission := admission{operations: indexOperations(contract), accounts: handlers.Account, limiter: options.Limiter}

@@ -108,3 +108,12 @@ func TestExportHidesSecretsAndWhoTookACell(t *testing.T) {
 		assert.False(t, strings.Contains(export, hidden), hidden)
 	}
 }
+
+func TestSixthExportInAnHourIsRefused(t *testing.T) {
+	runner := apitest.NewServer(t, apitest.WithProductionRateLimits()).CreateRunner()
+	for range 5 {
+		runner.Get("/me/export").RequireStatus(http.StatusOK)
+	}
+
+	runner.Get("/me/export").RequireError(http.StatusTooManyRequests, "rate_limited")
+}

@@ -9,4 +9,3 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  exclude-tags: [draft]
