@@ -77,6 +77,13 @@ commands[0].stdout.subscribe(output => {
   State gallery  ${previewUrl}/gallery.html
   Mail inbox     http://${HOST}:${ports.INBOX_PORT}
   Metro          http://${HOST}:${ports.METRO_PORT}
+
+  Test logins, each with the password "stridehold":
+    new@stridehold.test      starts at onboarding
+    free@stridehold.test     in the free first month
+    premium@stridehold.test  training for a 10 km race
+    rival@stridehold.test    competes for their cells
+
   Ctrl-C stops everything.
 `);
   }
