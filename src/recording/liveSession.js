@@ -22,7 +22,7 @@ const TICK_INTERVAL_MS = 250;
  * @param {(snapshot: import('./snapshot').Snapshot) => void} options.onSnapshot
  */
 export function startLiveSession({ services, storage, recorder, getSettings, onSnapshot }) {
-  const { clock, location, foregroundService, crashReports } = services;
+  const { clock, location, foregroundService, permissions, crashReports } = services;
   const journal = createJournal(services, storage, recorder);
   const heartRateMonitor = createHeartRateMonitor(services);
   const deadlineReminder = createDeadlineReminder(services);
@@ -55,14 +55,20 @@ export function startLiveSession({ services, storage, recorder, getSettings, onS
     update();
   }
 
-  // A treadmill run watches too: location updates are what keeps an iOS process running.
-  function startLocation() {
-    const started = foregroundService
-      .start({
+  // Android refuses the service without the permission, whose withdrawal kills the process: a
+  // resumed recording may lack it.
+  async function startForegroundService() {
+    if ((await permissions.getStatus('location')) === 'granted') {
+      await foregroundService.start({
         title: recorder.plan.title ?? i18n.t('recording:testTitle'),
         body: i18n.t('recording:notification.recordingBody'),
-      })
-      .catch(crashReports.recordError);
+      });
+    }
+  }
+
+  // A treadmill run watches too: location updates are what keeps an iOS process running.
+  function startLocation() {
+    const started = startForegroundService().catch(crashReports.recordError);
     const stopWatching = location.watch(handleFix, recorder.signal.addError);
     return () => {
       stopWatching();

@@ -81,6 +81,23 @@ test.each([
   expect(services.speech.spokenTexts).toEqual(expectedTexts);
 });
 
+test('a race’s splits count from its start, not from the warm-up', async () => {
+  const { services, runner, startPlan } = await createTestRecorder();
+  startPlan({
+    blocks: [
+      buildRunBlock({ role: 'warmUp', durationSec: 150 }),
+      buildRunBlock({ effort: 'race' }),
+    ],
+  });
+
+  runner.runNorth(150, 12);
+  runner.runNorth(235, 15);
+  expect(services.speech.spokenTexts.at(-1)).toBe('Go. Enjoy your run.');
+  runner.runNorth(5, 15);
+
+  expect(services.speech.spokenTexts.at(-1)).toMatch(/^1 kilometre/);
+});
+
 test('sustained drift from the target is spoken once in 90 s', async () => {
   const { services, runner, startPlan } = await createTestRecorder();
   startPlan({ blocks: [PACED_RUN] });

@@ -92,6 +92,7 @@ describe('fixes', () => {
     expect(listActivity()).toEqual([false, false]);
 
     startPlan();
+    await flushPromises();
     expect(listActivity()).toEqual([true, true]);
 
     await finishAndGetBody();
@@ -116,6 +117,7 @@ describe('fixes', () => {
     const { services, startPlan } = await createTestRecorder();
 
     startPlan({ source: 'none', blocks: [buildStrengthBlock()] });
+    await flushPromises();
 
     expect([services.foregroundService.isRunning(), services.location.isWatched()]).toEqual([
       false,
@@ -174,6 +176,17 @@ describe('fixes', () => {
     runner.runNorth(10, 12);
 
     expect((await finishAndGetBody()).hasMockedFixes).toBe(true);
+  });
+
+  test('a complete treadmill session releases the location and waits for its distance', async () => {
+    const { services, recorder, startPlan } = await createTestRecorder();
+    startPlan({ source: 'treadmill', blocks: [buildRunBlock(), buildStretchBlock()] });
+    recorder.endBlock();
+
+    services.clock.advance(70000);
+
+    expect(recorder.getSnapshot().status).toBe('complete');
+    expect(services.location.isWatched()).toBe(false);
   });
 
   test('a treadmill run uploads the typed distance and no fixes', async () => {

@@ -13,12 +13,13 @@ async function killAndRestart(record, { downtimeMs = 120000, ...options } = {}) 
   const id = await record(first);
   await flushPromises();
   const killedAtMs = first.services.clock.now();
+  const copiedEntries = new Map(storageEntries);
   const second = await createTestRecorder({
-    storageEntries: new Map(storageEntries),
+    storageEntries: copiedEntries,
     startMs: killedAtMs + downtimeMs,
     ...options,
   });
-  return { ...second, id, killedAtMs };
+  return { ...second, id, killedAtMs, storageEntries: copiedEntries };
 }
 
 function runTenMinutes({ runner, startPlan }) {
@@ -66,19 +67,14 @@ test('a saved recording ends at its last checkpoint, however late it is saved', 
 });
 
 test('a recording survives a second kill with the fixes of both processes', async () => {
-  const storageEntries = new Map();
-  const { services } = await killAndRestart(runTenMinutes);
-  Object.entries(await services.storage.getMany(await listRecordingKeys(services))).forEach(entry =>
-    storageEntries.set(...entry),
-  );
-  const second = await createTestRecorder({ storageEntries, startMs: services.clock.now() });
+  const second = await killAndRestart(runTenMinutes);
   second.recorder.resume();
   second.runner.runNorth(100, 12);
   second.recorder.pause();
   await flushPromises();
 
   const third = await createTestRecorder({
-    storageEntries: new Map(storageEntries),
+    storageEntries: new Map(second.storageEntries),
     startMs: NOW_MS + HOUR_MS,
   });
 
@@ -99,6 +95,17 @@ test('a kill in a strength block keeps the sets and the rest that is left', asyn
   const { exerciseBlock, remainingSec } = recorder.getSnapshot();
   expect(exerciseBlock.exercises[0].sets.map(set => set.isDone)).toEqual([true, false]);
   expect(remainingSec).toBe(30);
+});
+
+test('a recording resumes without the foreground service if location was withdrawn', async () => {
+  const { services, recorder } = await killAndRestart(runTenMinutes);
+  services.permissions.setStatus('location', 'denied');
+
+  recorder.resume();
+  await flushPromises();
+
+  expect(recorder.getSnapshot()).toMatchObject({ status: 'recording', gpsQuality: 'off' });
+  expect(services.foregroundService.isRunning()).toBe(false);
 });
 
 test('a killed test is dropped', async () => {

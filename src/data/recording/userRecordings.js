@@ -59,11 +59,14 @@ export function createUserRecordings({ services, userId, getSettings, send, canS
   }
 
   function handleSnapshot(next) {
-    // A treadmill run waits for its distance.
-    if (next.status === 'complete' && next.plan.source !== 'treadmill') {
-      finish();
-    } else {
+    if (next.status !== 'complete') {
       publishSnapshot(next);
+    } else if (next.plan.source === 'treadmill') {
+      // It stays current until the runner types its distance.
+      stopSession();
+      publishSnapshot(next);
+    } else {
+      finish();
     }
   }
 
@@ -145,17 +148,16 @@ export function createUserRecordings({ services, userId, getSettings, send, canS
      * @returns {string} The id of the running recording.
      */
     start(request) {
-      if (!session) {
-        const { kind, testType, durationSec } = request;
-        const plan = kind === 'test' ? createTestPlan(testType, durationSec) : request;
-        recorders = [
-          createRecorder(clock, createRecordingState(createUuid(), plan), []),
-          ...recorders,
-        ];
-        startSession();
-        session.update();
+      if (session) {
+        return snapshot.id;
       }
-      return recorders[0].id;
+      const { kind, testType, durationSec } = request;
+      const plan = kind === 'test' ? createTestPlan(testType, durationSec) : request;
+      const state = createRecordingState(createUuid(), plan);
+      recorders = [createRecorder(clock, state, []), ...recorders];
+      startSession();
+      session.update();
+      return state.id;
     },
     pause: () => runCommand(recorder => recorder.pause()),
     resume() {
