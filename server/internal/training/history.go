@@ -11,6 +11,9 @@ import (
 	"stridehold/server/internal/planner"
 )
 
+// feedbackWindowDays covers the time for which the planner acts on a rating or on pain.
+const feedbackWindowDays = 21
+
 // workoutRow is the part of a workout that planning reads. Package workout writes the table.
 type workoutRow struct {
 	ID                 uuid.UUID
@@ -96,9 +99,9 @@ func (s *state) loadHistory(startDate, firstOpenDate time.Time) ([]planner.Recor
 	return records, nil
 }
 
-// loadPerformedHistory returns what the runner has done, up to and including today.
+// loadPerformedHistory returns what the runner has done in the last feedbackWindowDays, today included.
 func (s *state) loadPerformedHistory() ([]planner.Record, error) {
-	history, err := s.loadHistory(addDays(s.today, -planner.HistoryDays), addDays(s.today, 1))
+	history, err := s.loadHistory(addDays(s.today, -feedbackWindowDays), addDays(s.today, 1))
 	return slices.DeleteFunc(history, func(record planner.Record) bool { return record.Status != planner.StatusDone }), err
 }
 

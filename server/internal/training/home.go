@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/planner"
 )
 
 // HomeState selects what the home screen offers.
@@ -91,21 +92,21 @@ func (s *state) getHomeState() HomeState {
 
 // loadWeek returns the current week and the next session, which may lie beyond it.
 func (s *state) loadWeek() (Week, *SessionView, error) {
-	weekStart := clock.GetWeekStart(s.today)
-	if s.plan == nil {
-		return Week{StartDate: weekStart}, nil, nil
-	}
-	sessions, err := s.loadSessions(weekStart, s.plan.EndDate)
+	startDate := clock.GetWeekStart(s.today)
+	endDate := addDays(startDate, daysPerWeek-1)
+	sessions, err := s.loadSessions(startDate, endDate)
 	if err != nil {
 		return Week{}, nil, err
 	}
-
-	var next *SessionView
+	week := Week{SessionCounts: countSessions(sessions), StartDate: startDate, Sessions: s.buildSessionViews(sessions)}
 	if index := slices.IndexFunc(sessions, func(session Session) bool { return session.isUpcoming(s.today) }); index >= 0 {
-		next = new(s.buildSessionView(sessions[index], nil))
+		return week, &week.Sessions[index], nil
 	}
-	sessions = slices.DeleteFunc(sessions, func(session Session) bool {
-		return countDays(weekStart, session.ScheduledDate) >= daysPerWeek
-	})
-	return Week{SessionCounts: countSessions(sessions), StartDate: weekStart, Sessions: s.buildSessionViews(sessions)}, next, nil
+
+	next, err := findFirst[Session](s.queryOwnRows().
+		Where("scheduled_date > ? AND status = ? AND NOT is_optional", endDate, planner.StatusPlanned).Order("scheduled_date"))
+	if next == nil {
+		return week, nil, err
+	}
+	return week, new(s.buildSessionView(*next, nil)), nil
 }

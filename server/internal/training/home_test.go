@@ -40,6 +40,14 @@ func TestHomeCountsTheWeekAndNamesTheNextSession(t *testing.T) {
 	assert.Equal(t, "2027-01-07", home.NextSession.ScheduledDate.String())
 }
 
+func TestNextSessionCanLieInTheNextWeek(t *testing.T) {
+	runner := newTestedTrainee(t)
+
+	runner.performSessionOn("2027-01-10")
+
+	assert.Equal(t, "2027-01-12", runner.getHome().NextSession.ScheduledDate.String())
+}
+
 func TestWeekSpansTwoMonths(t *testing.T) {
 	runner := newTestedTrainee(t, accounttest.WithPremium())
 

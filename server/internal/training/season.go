@@ -54,17 +54,45 @@ func (s *Service) GetSeasonOverview(ctx context.Context, userID uuid.UUID) (Seas
 	if err != nil {
 		return SeasonOverview{}, fmt.Errorf("outline season: %w", err)
 	}
-	return SeasonOverview{Forecast: current.buildForecast(input), Today: current.today, MasKmh: current.getMasKmh(), Weeks: weeks}, nil
+	forecast := current.buildForecast(plan)
+	forecast.Assessment = assessTarget(input, current.today)
+	return SeasonOverview{Forecast: forecast, Today: current.today, MasKmh: current.getMasKmh(), Weeks: weeks}, nil
 }
 
-func (s *state) buildForecast(input planner.MonthInput) Forecast {
+// loadForecastWith returns the forecast as it would be with test saved.
+func (s *state) loadForecastWith(test FitnessTest) (Forecast, error) {
+	withTest := *s
+	withTest.test = &test
+	runner := withTest.buildRunner()
+	plan := withTest.buildMonthFromToday(1, planner.CalculateFirstVolume(runner))
+	if s.plan != nil && s.test != nil {
+		plan = *s.plan
+	}
+	forecast := withTest.buildForecast(plan)
+	if runner.ResolveDistance() == "" {
+		return forecast, nil
+	}
+	input, err := withTest.loadMonthInput(plan, s.today)
+	if err != nil {
+		return Forecast{}, err
+	}
+	forecast.Assessment = assessTarget(input, s.today)
+	return forecast, nil
+}
+
+// buildForecast leaves out the assessment, which needs the history.
+func (s *state) buildForecast(plan Plan) Forecast {
 	masKmh := s.getMasKmh()
 	if masKmh == 0 {
 		return Forecast{}
 	}
-	forecast := Forecast{Zones: s.calculateZones(masKmh), Predictions: planner.PredictRaces(masKmh, input.WeeklyRunSec)}
-	if assessment, hasTarget := planner.AssessTarget(input, s.today); hasTarget {
-		forecast.Assessment = &Assessment{assessment, input.Runner.TargetTimeSec, input.Runner.RaceDate}
+	return Forecast{Zones: s.calculateZones(masKmh), Predictions: planner.PredictRaces(masKmh, plan.WeeklyRunSec)}
+}
+
+func assessTarget(input planner.MonthInput, today time.Time) *Assessment {
+	assessment, hasTarget := planner.AssessTarget(input, today)
+	if !hasTarget {
+		return nil
 	}
-	return forecast
+	return &Assessment{Assessment: assessment, TargetTimeSec: input.Runner.TargetTimeSec, RaceDate: input.Runner.RaceDate}
 }

@@ -225,15 +225,6 @@ func (s *state) loadTestView(testID uuid.UUID) (TestView, error) {
 	if previous != nil {
 		view.PreviousZones = s.calculateZones(previous.MasKmh)
 	}
-
-	// The forecast shows the plan as it would be with this test saved.
-	withTest := *s
-	withTest.test = &test
-	plan := withTest.buildMonthFromToday(1, planner.CalculateFirstVolume(withTest.buildRunner()))
-	if s.plan != nil && s.test != nil {
-		plan = *s.plan
-	}
-	input, err := withTest.loadMonthInput(plan, s.today)
-	view.Forecast = withTest.buildForecast(input)
+	view.Forecast, err = s.loadForecastWith(test)
 	return view, err
 }
