@@ -70,7 +70,7 @@ test('a move next to strength is explained, with a better day', async ({ openPho
   const page = await openLongRun({ openPhone, server });
 
   await pressButton(page, 'Move or swap');
-  await findDay(page, /^Friday .*Strength would fall too close/).click();
+  await findDay(page, /^Friday .*Strength would tire your legs/).click();
   await pressButton(page, /^Move to Saturday .* instead/);
 
   await expect(findText(page, /^Moved from Sunday/)).toBeVisible();

@@ -108,10 +108,11 @@ func findPlacementViolation(record Record, others []Record) ReasonCode {
 }
 
 // isStrengthTooNear reports whether the strength work of record, if any, would
-// tire the runner for other, which is dayOffset days later.
+// tire the runner for other, which is dayOffset days later. Strength on two
+// days in a row is never planned but is allowed, or few hybrid sessions could move.
 func isStrengthTooNear(record, other Record, dayOffset int) bool {
 	if other.Type == TypeRace {
 		return record.HasStrength && dayOffset >= -raceStrengthGapDays && dayOffset <= raceStrengthGapDays
 	}
-	return record.HasStrength && dayOffset == 1 && (other.Type.IsHard() || other.HasStrength)
+	return record.HasStrength && dayOffset == 1 && other.Type.IsHard()
 }

@@ -47,6 +47,12 @@ func TestMoveToAFreeDayIsAllowed(t *testing.T) {
 	assert.True(t, newCalendar().CheckMove(tempoIndex, getDate(2)).IsAllowed)
 }
 
+func TestHybridSessionMayMoveNextToAnother(t *testing.T) {
+	calendar := newCalendar(planner.Record{Date: getDate(10), Type: planner.TypeStrength, HasStrength: true})
+
+	assert.True(t, calendar.CheckMove(hybridIndex, getDate(9)).IsAllowed)
+}
+
 func TestRefusedMoveOffersTheNearestAllowedDay(t *testing.T) {
 	assert.Equal(t, getDate(8), newCalendar().CheckMove(tempoIndex, getDate(7)).BetterDate)
 }

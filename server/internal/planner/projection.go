@@ -20,6 +20,8 @@ type SeasonWeek struct {
 	LongestRunSec  int
 	IsRecoveryWeek bool
 	HasRace        bool
+
+	recoveryRunSec int
 }
 
 // ProjectMonths returns monthCount months from input's. completionRate sets
@@ -122,6 +124,7 @@ func OutlineSeason(input MonthInput) ([]SeasonWeek, error) {
 }
 
 // addRecord gives the week the phase of its race, or else of its longest run.
+// It is a recovery week if most of its running belongs to one.
 func (w *SeasonWeek) addRecord(record Record, session Session) {
 	switch {
 	case record.IsOptional:
@@ -129,8 +132,12 @@ func (w *SeasonWeek) addRecord(record Record, session Session) {
 		w.HasRace, w.Phase, w.IsRecoveryWeek = true, session.Phase, false
 	default:
 		w.RunSec += record.RunSec
+		if session.IsRecoveryWeek {
+			w.recoveryRunSec += record.RunSec
+		}
+		w.IsRecoveryWeek = 2*w.recoveryRunSec > w.RunSec
 		if record.RunSec > w.LongestRunSec {
-			w.LongestRunSec, w.Phase, w.IsRecoveryWeek = record.RunSec, session.Phase, session.IsRecoveryWeek
+			w.LongestRunSec, w.Phase = record.RunSec, session.Phase
 		}
 	}
 }

@@ -107,6 +107,16 @@ func TestSeasonMovesThroughFourPhasesToTheRace(t *testing.T) {
 	assert.True(t, weeks[19].HasRace)
 }
 
+func TestSeasonMarksTheCalendarWeekWithMostOfTheRecovery(t *testing.T) {
+	input := newInput(newRacer(planner.Distance42K, raceSunday))
+	input.AnchorDate, input.StartDate = getDate(6), getDate(6)
+
+	weeks, err := planner.OutlineSeason(input)
+
+	require.NoError(t, err)
+	assert.Equal(t, 4, slices.IndexFunc(weeks, func(week planner.SeasonWeek) bool { return week.IsRecoveryWeek }))
+}
+
 func TestMarathonTaperIsRelativeToThePeakWeek(t *testing.T) {
 	sessions := projectSessions(t, newInput(newRacer(planner.Distance42K, raceSunday)), 5)
 	peakMin := 0

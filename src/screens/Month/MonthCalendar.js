@@ -30,7 +30,7 @@ function Legend({ sessions }) {
   );
 }
 
-/** @param {{weeks: ReturnType<typeof import('./monthWeeks').listMonthWeeks>, today: string}} props */
+/** @param {{weeks: import('./monthWeeks').MonthWeek[], today: string}} props */
 export function MonthCalendar({ weeks, today }) {
   const styles = useStyles();
 

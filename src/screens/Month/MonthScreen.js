@@ -52,11 +52,10 @@ function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } 
   );
 }
 
-function MonthWeek({ week: { planDates, sessions, runSec }, today }) {
+function MonthWeek({ week, today }) {
   const styles = useStyles();
-  // A calendar week can straddle two phases; its longest run tells which one prevails.
-  const longest = sessions.reduce((best, each) => (each.runSec > best.runSec ? each : best));
-  const note = [formatWeekKind(longest), runSec > 0 && formatDuration(runSec)];
+  const { planDates, sessions, runSec } = week;
+  const note = [formatWeekKind(week), runSec > 0 && formatDuration(runSec)];
 
   return (
     <View style={styles.week}>

@@ -4,10 +4,27 @@ import { addCalendarDays, listWeekDates } from '../../format/plan';
 import { formatDate } from '../../format/time';
 
 /**
- * Splits a plan into weeks from Monday to Sunday.
+ * @typedef {object} MonthWeek
+ * @property {string[]} dates From Monday to Sunday.
+ * @property {string[]} planDates The dates within the plan.
+ * @property {import('../../data/generated/schema').Session[]} sessions
+ * @property {number} runSec Without optional sessions.
+ * @property {import('../../data/generated/schema').TrainingPhase} [phase]
+ * @property {boolean} isRecoveryWeek
+ */
+
+function sumRunSec(sessions) {
+  return sessions.reduce((total, session) => total + (session.isOptional ? 0 : session.runSec), 0);
+}
+
+function findLongestSession(sessions) {
+  const longestSec = Math.max(...sessions.map(session => session.runSec));
+  return sessions.find(session => session.runSec === longestSec);
+}
+
+/**
  * @param {import('../../data/generated/schema').Plan} plan
- * @returns {{dates: string[], planDates: string[], sessions: object[], runSec: number}[]}
- *   `planDates` has the dates within the plan, and `runSec` leaves out optional sessions.
+ * @returns {MonthWeek[]}
  */
 export function listMonthWeeks({ startDate, endDate, sessions }) {
   const weeks = [];
@@ -15,13 +32,15 @@ export function listMonthWeeks({ startDate, endDate, sessions }) {
   while (monday <= endDate) {
     const dates = listWeekDates(monday);
     const weekSessions = sessions.filter(session => dates.includes(session.scheduledDate));
+    const runSec = sumRunSec(weekSessions);
     weeks.push({
       dates,
       planDates: dates.filter(date => date >= startDate && date <= endDate),
       sessions: weekSessions,
-      runSec: weekSessions
-        .filter(session => !session.isOptional)
-        .reduce((total, session) => total + session.runSec, 0),
+      runSec,
+      // A calendar week can straddle two plan weeks, so it is named after the larger part.
+      phase: findLongestSession(weekSessions)?.phase,
+      isRecoveryWeek: 2 * sumRunSec(weekSessions.filter(each => each.isRecoveryWeek)) > runSec,
     });
     monday = addCalendarDays(monday, 7);
   }
