@@ -77,11 +77,11 @@ export function WeekdayLabels({ dates }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText, radii }) => ({
   day: { flex: 1, alignItems: 'center' },
   number: {
-    width: 34,
-    height: 34,
+    width: isLargeText ? 40 : 34,
+    height: isLargeText ? 40 : 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

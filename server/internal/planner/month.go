@@ -123,7 +123,7 @@ func (g *generator) newPlanWeek(index int, previous weekMinutes) planWeek {
 	week := planWeek{
 		index:      index,
 		startDate:  addDays(g.input.StartDate, index*daysPerWeek),
-		isRecovery: index == recoveryWeekIndex && !g.hasEqualWeeks(g.weeklyRunSec),
+		isRecovery: g.isRecoveryWeek(index),
 		targetMin:  g.calculateWeekTargetMin(index),
 	}
 	longRunIndex := g.LongRunWeekday - 1
@@ -147,6 +147,10 @@ func (g *generator) newPlanWeek(index int, previous weekMinutes) planWeek {
 	week.capMin = min(g.longestRunMin, roundToInt(float64(longestSec)*maxRunGrowthPercent/100/secPerMin))
 	week.minutes = g.sizeWeek(week.targetMin, week, true)
 	return week
+}
+
+func (g *generator) isRecoveryWeek(weekIndex int) bool {
+	return weekIndex == recoveryWeekIndex && !g.hasEqualWeeks(g.weeklyRunSec)
 }
 
 func (g *generator) listMonthReasons() []Reason {

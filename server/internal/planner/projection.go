@@ -1,6 +1,7 @@
 package planner
 
 import (
+	"fmt"
 	"iter"
 	"slices"
 	"time"
@@ -81,63 +82,69 @@ func listRecords(sessions []Session, status Status) []Record {
 }
 
 // OutlineSeason returns the weeks from the start of input's month to race day,
-// or for three months without a race. It assumes full completion, and shows the
-// month as planned from its start.
+// or for three months without a race. Days before FirstDate show what was run,
+// and later months assume full completion.
 func OutlineSeason(input MonthInput) ([]SeasonWeek, error) {
-	input.FirstDate = time.Time{}
+	if err := input.validate(); err != nil {
+		return nil, fmt.Errorf("outline season: %w", err)
+	}
 	// An open pause would leave every week empty.
 	input.Pauses = slices.DeleteFunc(slices.Clone(input.Pauses), func(pause Pause) bool { return pause.EndDate.IsZero() })
-	lastDate := input.Runner.RaceDate
-	if input.Runner.ResolveDistance() == "" || lastDate.Before(input.StartDate) {
+	g := newGenerator(input)
+	lastDate := g.RaceDate
+	if g.distance == "" || lastDate.Before(g.input.FirstDate) {
 		lastDate = CalculateAnniversary(input.StartDate, openSeasonMonths)
 		lastDate = addDays(lastDate, -1-getWeekdayIndex(lastDate))
 	}
 
 	var weeks []SeasonWeek
 	firstMonday := addDays(input.StartDate, -getWeekdayIndex(input.StartDate))
+	add := func(record Record, phase Phase, isRecoveryWeek bool) {
+		weekIndex := countDays(firstMonday, record.Date) / daysPerWeek
+		for len(weeks) <= weekIndex {
+			weeks = append(weeks, SeasonWeek{StartDate: addDays(firstMonday, len(weeks)*daysPerWeek), Phase: phase})
+		}
+		weeks[weekIndex].addRecord(record, phase, isRecoveryWeek)
+	}
+	for _, record := range selectRecords(g.records, firstMonday, g.input.FirstDate) {
+		add(record, g.findPhase(record.Date), g.isRecoveryWeek(countDays(input.StartDate, record.Date)/daysPerWeek))
+	}
 	for month, err := range iterateMonths(input, maxProjectedMonths, 1) {
 		if err != nil {
 			return nil, err
 		}
 		for _, session := range month.Sessions {
-			if session.Date.After(lastDate) {
-				break
+			if !session.Date.After(lastDate) {
+				add(NewRecord(session, StatusPlanned), session.Phase, session.IsRecoveryWeek)
 			}
-			weekIndex := countDays(firstMonday, session.Date) / daysPerWeek
-			for len(weeks) <= weekIndex {
-				weeks = append(weeks, SeasonWeek{StartDate: addDays(firstMonday, len(weeks)*daysPerWeek), Phase: session.Phase})
-			}
-			weeks[weekIndex].addRecord(NewRecord(session, StatusPlanned), session)
 		}
 		if !month.EndDate.Before(lastDate) {
 			break
 		}
 	}
 
-	// The first week may begin in the previous month.
-	if len(weeks) > 0 {
-		for _, record := range removeSkippedRecords(selectRecords(input.History, firstMonday, input.StartDate)) {
-			weeks[0].addRecord(record, Session{Phase: weeks[0].Phase})
-		}
+	// A month that starts at a weekend may have no run in its first calendar week.
+	if len(weeks) > 1 && weeks[0].RunSec == 0 && !weeks[0].HasRace && weeks[0].StartDate.Before(input.StartDate) {
+		weeks = weeks[1:]
 	}
 	return weeks, nil
 }
 
 // addRecord gives the week the phase of its race, or else of its longest run.
 // It is a recovery week if most of its running belongs to one.
-func (w *SeasonWeek) addRecord(record Record, session Session) {
+func (w *SeasonWeek) addRecord(record Record, phase Phase, isRecoveryWeek bool) {
 	switch {
 	case record.IsOptional:
 	case record.Type == TypeRace:
-		w.HasRace, w.Phase, w.IsRecoveryWeek = true, session.Phase, false
+		w.HasRace, w.Phase, w.IsRecoveryWeek = true, phase, false
 	default:
 		w.RunSec += record.RunSec
-		if session.IsRecoveryWeek {
+		if isRecoveryWeek {
 			w.recoveryRunSec += record.RunSec
 		}
 		w.IsRecoveryWeek = 2*w.recoveryRunSec > w.RunSec
 		if record.RunSec > w.LongestRunSec {
-			w.LongestRunSec, w.Phase = record.RunSec, session.Phase
+			w.LongestRunSec, w.Phase = record.RunSec, phase
 		}
 	}
 }

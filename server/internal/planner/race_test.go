@@ -117,6 +117,20 @@ func TestSeasonMarksTheCalendarWeekWithMostOfTheRecovery(t *testing.T) {
 	assert.Equal(t, 4, slices.IndexFunc(weeks, func(week planner.SeasonWeek) bool { return week.IsRecoveryWeek }))
 }
 
+func TestSeasonShowsWhatWasRunInPastWeeks(t *testing.T) {
+	input := newInput(newFitnessRunner())
+	input.FirstDate = getDate(7)
+	input.History = []planner.Record{
+		{Date: getDate(1), Type: planner.TypeEasy, Status: planner.StatusDone, RunSec: 35 * minute},
+		{Date: getDate(3), Type: planner.TypeEasy, Status: planner.StatusSkipped, RunSec: 35 * minute},
+	}
+
+	weeks, err := planner.OutlineSeason(input)
+
+	require.NoError(t, err)
+	assert.Equal(t, []int{35, 126}, []int{weeks[0].RunSec / minute, weeks[1].RunSec / minute})
+}
+
 func TestMarathonTaperIsRelativeToThePeakWeek(t *testing.T) {
 	sessions := projectSessions(t, newInput(newRacer(planner.Distance42K, raceSunday)), 5)
 	peakMin := 0

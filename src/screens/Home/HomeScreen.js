@@ -9,21 +9,23 @@ import { TabHeader } from '../../components/TabHeader';
 import { useGetHomeQuery } from '../../data/api/plan';
 import { useSession } from '../../data/useSession';
 import { formatWeekKind } from '../../format/plan';
+import { useTheme } from '../../theme';
 import { HomeHero } from './HomeHero';
 import { PromptCard } from './PromptCard';
 import { Shortcuts } from './Shortcuts';
 import { StreakCard } from './StreakCard';
 import { TrainingTools } from './TrainingTools';
+import { useCurrentHome } from './useCurrentHome';
 import { WeekList } from './WeekList';
 import { WeekStrip } from './WeekStrip';
 
 const MAX_PROMPT_COUNT = 2;
 
-function formatCaption({ plan, state, nextSession }, t) {
+function formatCaption({ plan, state, nextSession }, isShort, t) {
   return [
     t('month', { monthIndex: plan.monthIndex }),
     t(`goals.${plan.goal}`),
-    state === 'active' && nextSession && formatWeekKind(nextSession),
+    !isShort && state === 'active' && nextSession && formatWeekKind(nextSession),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -62,8 +64,9 @@ function HomeContent({ home }) {
 
 export function HomeScreen() {
   const { t } = useTranslation('plan');
+  const { isNarrow } = useTheme();
   const query = useGetHomeQuery();
-  const home = query.currentData;
+  const home = useCurrentHome(query.currentData);
   // Caches the lesson and the last strength results, for a session that starts offline.
   useSession(home?.nextSession?.id);
 
@@ -71,7 +74,7 @@ export function HomeScreen() {
     <Screen onRefresh={query.refetch}>
       <TabHeader
         title={t('home.title')}
-        caption={home?.plan ? formatCaption(home, t) : undefined}
+        caption={home?.plan ? formatCaption(home, isNarrow, t) : undefined}
       />
       {home ? (
         <HomeContent home={home} />

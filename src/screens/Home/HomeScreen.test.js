@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildErrorRecord } from '../../../dev/api/memoryApi';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildErrorRecord, PENDING } from '../../../dev/api/memoryApi';
 import { buildAnamnesis, buildUser } from '../../../test/builders/account';
 import {
   buildHome,
@@ -131,6 +131,30 @@ test('caches the next session for use without a connection', async () => {
   await waitFor(() =>
     expect(api.getRequests('GET /sessions/{sessionId}')[0].path).toBe(`/sessions/${intervals.id}`),
   );
+});
+
+test('shows the cached week after a restart, before the server answers', async () => {
+  const storageEntries = new Map();
+  await renderHome(buildHome(), { storageEntries });
+  await waitFor(() => expect(storageEntries.get('persist:store')).toContain('longIntervals'));
+  screen.unmount();
+
+  await renderHome(PENDING, { storageEntries: new Map(storageEntries) });
+
+  expect(await screen.findByText('1 of 4 done')).toBeOnTheScreen();
+});
+
+test('offline two days later, starts the session of that day', async () => {
+  const { destinations, services } = await renderHome(buildHome());
+  await screen.findByText('1 of 4 done');
+  await act(async () => {
+    services.clock.setNow(Date.parse('2027-01-15T07:00:00Z'));
+    services.network.setOnline(false);
+  });
+
+  await pressButton('Start session');
+
+  expect(destinations).toEqual([{ name: 'StartWorkout', params: { sessionId: hybrid.id } }]);
 });
 
 test('offers a free run when the plan does not load', async () => {

@@ -36,11 +36,7 @@ function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } 
           label={t('monthView.sessions')}
           value={t('monthView.sessionCount', { doneCount, plannedCount })}
         />
-        <Stat
-          label={t('monthView.weeklyVolume')}
-          unit={t('units.minutes')}
-          value={formatNumber(weeklyRunSec / 60)}
-        />
+        <Stat label={t('monthView.weeklyVolume')} value={formatNumber(weeklyRunSec / 60)} />
       </StatRow>
       <ProgressBar fraction={doneCount / (plannedCount || 1)} label={t('monthView.progress')} />
       {status === 'active' ? (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { PageTitle } from '../../components/PageTitle';
 import { formatDateRange } from '../../format/plan';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 
 /**
  * The month's title, with buttons to its neighbours if it has any.
@@ -15,7 +15,9 @@ import { createThemedStyles } from '../../theme';
  */
 export function MonthTitle({ plan, onSelectPlan }) {
   const { t } = useTranslation('plan');
+  const { isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
+  const dates = formatDateRange(plan.startDate, plan.endDate);
   const neighbours = [
     { name: 'previous', icon: ArrowLeft, planId: plan.previousPlanId },
     { name: 'next', icon: ArrowRight, planId: plan.nextPlanId },
@@ -25,7 +27,7 @@ export function MonthTitle({ plan, onSelectPlan }) {
     <View style={styles.row}>
       <View style={styles.title}>
         <PageTitle
-          overline={`${t(`goals.${plan.goal}`)} · ${formatDateRange(plan.startDate, plan.endDate)}`}
+          overline={isNarrow || isLargeText ? dates : `${t(`goals.${plan.goal}`)} · ${dates}`}
           title={t('month', { monthIndex: plan.monthIndex })}
         />
       </View>

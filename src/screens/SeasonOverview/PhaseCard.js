@@ -8,6 +8,9 @@ import { formatDate, formatDuration } from '../../format/time';
 import { createThemedStyles, useTheme } from '../../theme';
 import { containsDate, TONE_BY_PHASE } from './seasonPhases';
 
+// The rest of the track leaves room for the note after a lighter week.
+const PEAK_BAR_PERCENT = 76;
+
 function WeekRow({ week, peakSec, color, isCurrent }) {
   const { t } = useTranslation('plan');
   const { isLargeText } = useTheme();
@@ -30,7 +33,10 @@ function WeekRow({ week, peakSec, color, isCurrent }) {
           <View
             style={[
               styles.bar,
-              { width: `${(100 * week.runSec) / (peakSec || 1)}%`, backgroundColor: color },
+              {
+                width: `${(PEAK_BAR_PERCENT * week.runSec) / (peakSec || 1)}%`,
+                backgroundColor: color,
+              },
             ]}
           />
         )}

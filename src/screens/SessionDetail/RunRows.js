@@ -32,12 +32,14 @@ const MIN_HEART_RATE_BLOCK_SEC = 240;
 /** @param {{block: import('../../data/generated/schema').SessionBlock, note?: string}} props */
 export function RunRow({ block, note }) {
   const { t } = useTranslation('plan');
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const units = useUnits();
   const isMain = block.role === 'main' || block.role === 'work';
   const hasHeartRate = isMain && block.heartRate && block.durationSec >= MIN_HEART_RATE_BLOCK_SEC;
+  const target = formatBlockTarget(block, units);
   const lines = [
-    formatBlockTarget(block, units),
+    // A narrow row would otherwise wrap in the middle of the pace range.
+    isNarrow ? target.replace(' · ', '\n') : target,
     hasHeartRate && t('session.heartRate', block.heartRate),
     note,
   ];
