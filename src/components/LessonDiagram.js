@@ -3,6 +3,13 @@ import { SvgXml } from 'react-native-svg';
 import { useServices } from '../services/ServicesContext';
 import { createThemedStyles, fonts } from '../theme';
 
+// On the phone, the root element hands its children a font only through `style`.
+const SVG_PROPS = {
+  width: '100%',
+  height: '100%',
+  style: { fontFamily: fonts.semiBold, fontSize: 13 },
+};
+
 /**
  * A lesson's SVG drawing, for a dark surface.
  * @param {{diagram: import('../data/generated/schema').LessonDiagram}} props
@@ -15,11 +22,7 @@ export function LessonDiagram({ diagram }) {
     : { 'aria-hidden': true };
   return (
     <View style={styles.diagram} {...accessibilityProps}>
-      <SvgXml
-        xml={diagram.svg}
-        override={{ width: '100%', height: '100%', fontFamily: fonts.semiBold }}
-        onError={crashReports.recordError}
-      />
+      <SvgXml xml={diagram.svg} override={SVG_PROPS} onError={crashReports.recordError} />
     </View>
   );
 }

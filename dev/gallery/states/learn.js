@@ -88,8 +88,8 @@ export const states = [
     records: { 'GET /exercises': buildErrorRecord() },
   },
   { name: 'exercise', screen: 'Exercise', params: { exerciseId: 'split-squat' } },
-  { name: 'exercise-floor', screen: 'Exercise', params: { exerciseId: 'towel-curl' } },
-  { name: 'exercise-stretch', screen: 'Exercise', params: { exerciseId: 'calf-stretch' } },
+  { name: 'exercise-floor', screen: 'Exercise', params: { exerciseId: 'childs-pose' } },
+  { name: 'exercise-stretch', screen: 'Exercise', params: { exerciseId: 'figure-four-stretch' } },
   {
     name: 'exercise-injured',
     screen: 'Exercise',

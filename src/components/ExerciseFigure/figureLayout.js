@@ -50,15 +50,17 @@ function arrangeInRow(start, end) {
   };
 }
 
+// Both poses keep one x origin, so that the joints which stay still line up.
 function arrangeInColumn(start, end) {
-  const width = Math.max(start.width, end.width);
-  const height = start.height + end.height;
+  const minX = Math.min(start.minX, end.minX);
+  const width = Math.max(start.minX + start.width, end.minX + end.width) - minX;
+  const height = start.height + POSE_GAP + end.height;
   return {
     width,
     height,
     placements: [
-      placePose(start, (width - start.width) / 2, start.height),
-      placePose(end, (width - end.width) / 2, height),
+      placePose({ ...start, minX, width }, 0, start.height),
+      placePose({ ...end, minX, width }, 0, height),
     ],
   };
 }

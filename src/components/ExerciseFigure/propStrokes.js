@@ -41,6 +41,7 @@ function buildStep([[leftX, topY], [rightX]]) {
     [leftX, topY - SURFACE_INSET],
     [rightX, topY - SURFACE_INSET],
     [rightX, SURFACE_INSET],
+    [leftX, SURFACE_INSET],
   ];
   return [{ points, width: 4, material: 'furniture', isFilled: true }];
 }

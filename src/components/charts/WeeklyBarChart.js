@@ -39,7 +39,9 @@ export function WeeklyBarChart({ targets, color, ...frameProps }) {
   const barColor = color ?? colors.accentText;
   const values = points.map(point => point.value);
   const maximum = Math.max(...values, ...(targets ?? []));
-  const getColor = index => (index === selection.index ? barColor : withOpacity(barColor, 0.35));
+  // In front of a target, a bar needs more colour to stand out from it.
+  const opacity = targets ? 0.55 : 0.35;
+  const getColor = index => (index === selection.index ? barColor : withOpacity(barColor, opacity));
 
   return (
     <ChartFrame

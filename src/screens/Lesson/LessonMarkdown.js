@@ -78,8 +78,13 @@ export function LessonMarkdown({ text }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing, typography }) => {
   const fontSize = typography.body.fontSize * READING_FONT_SCALE;
   const lineHeight = fontSize * READING_LINE_HEIGHT;
+  // The theme caps headings at large text sizes, where they would be smaller than the body.
+  const heading =
+    typography.heading.fontSize > fontSize
+      ? typography.heading
+      : { fontFamily: fonts.bold, fontSize, lineHeight };
   return {
-    ...Object.fromEntries(HEADING_TYPES.map(type => [type, typography.heading])),
+    ...Object.fromEntries(HEADING_TYPES.map(type => [type, heading])),
     body: { gap: spacing.md, fontFamily: fonts.regular, fontSize, lineHeight, color: colors.text },
     textBlock: { flexShrink: 1, fontSize, lineHeight },
     headingBlock: { marginTop: spacing.md },

@@ -14,7 +14,7 @@ const DISTANCES = ['1k', '5k', '10k', '21k', '42k'];
 function RecordRow({ distance, record }) {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const units = useUnits();
 
   const title = t([`raceDistances.${distance}`, `records.distances.${distance}`]);
@@ -29,12 +29,13 @@ function RecordRow({ distance, record }) {
   if (!record) {
     return <ListRow leading={emblem} title={title} subtitle={t('records.notSet')} />;
   }
+  const separator = isNarrow || isLargeText ? '\n' : ' · ';
   const pace = `${units.formatPace(record.paceSecPerKm)} ${units.paceUnit}`;
   return (
     <ListRow
       leading={emblem}
       title={title}
-      subtitle={`${pace} · ${formatDate(record.achievedOn, 'full')}`}
+      subtitle={[pace, formatDate(record.achievedOn, 'full')].join(separator)}
       value={formatClock(record.durationSec)}
       onPress={() => navigation.navigate('WorkoutSummary', { workoutId: record.workoutId })}
     />

@@ -35,7 +35,7 @@
     4. Check again every ten minutes. The count should stay the same.
   diagram_description: Three breathing waves. Easy running is slow and allows full sentences, tempo allows short phrases, and intervals allow single words.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="36" fill="#8DB0F2" font-size="15">Easy</text>
       <text x="16" y="54" fill="#A9B0BF">Full sentences</text>
       <path d="M128 40 q14.7 -32 29.3 0 t29.3 0 t29.3 0 t29.3 0 t29.3 0 t29.3 0" stroke="#8DB0F2" stroke-width="3"/>

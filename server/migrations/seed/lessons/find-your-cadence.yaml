@@ -35,7 +35,7 @@
     4. Run normally for three minutes. Repeat four times.
   diagram_description: The same distance covered in five long, high steps and in seven short, low steps.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="24" fill="#FF8A78">Long, slow steps</text>
       <text x="304" y="24" fill="#A9B0BF" text-anchor="end">more bounce</text>
       <polyline points="20,76 300,76" stroke="#3A4050" stroke-width="2"/>

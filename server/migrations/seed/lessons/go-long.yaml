@@ -31,7 +31,7 @@
     4. Look at your splits. The last third should not be the slowest.
   diagram_description: Eight weeks of long runs as bars. They grow by a few minutes each week, with a shorter one every fourth week.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="22" fill="#A9B0BF">Your longest run, week by week</text>
       <rect x="16" y="86" width="31" height="80" rx="6" fill="#8DB0F2"/>
       <text x="31" y="80" fill="#FFFFFF" text-anchor="middle">50</text>

@@ -34,7 +34,7 @@
     4. If the way back took longer, start more gently next time.
   diagram_description: Speed over a run. A fast start fades to a slow finish, while a patient start holds steady and ends faster.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="20,24 20,160 304,160" stroke="#3A4050" stroke-width="2"/>
       <text x="28" y="22" fill="#A9B0BF">Speed</text>
       <path d="M24 48 C90 44 130 70 180 100 S270 140 300 144" stroke="#FF8A78" stroke-width="3" stroke-dasharray="2 7"/>

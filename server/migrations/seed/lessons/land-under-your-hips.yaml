@@ -33,7 +33,7 @@
     4. Walk for 30 seconds.
   diagram_description: One runner lands on a straight leg far ahead of the hip. The other lands with a soft knee, close under the hip.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="12,164 308,164" stroke="#3A4050" stroke-width="2"/>
       <polyline points="66,20 66,163" stroke="#A9B0BF" stroke-width="1.5" stroke-dasharray="3 6"/>
       <g transform="translate(66 163) scale(0.82)">

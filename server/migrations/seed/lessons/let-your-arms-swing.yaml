@@ -32,7 +32,7 @@
     4. For 20 steps, brush your waistband with your thumbs.
   diagram_description: A runner with low shoulders and elbows bent near a right angle. The hands travel between hip and chest.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <g transform="translate(150 192) scale(1.05)">
         <polyline points="5,-137 19,-111 41,-128" stroke="#5D72CC" stroke-width="9"/>
         <polyline points="0,-89 36,-66 12,-32 24,-22" stroke="#343946" stroke-width="12"/>

@@ -31,7 +31,7 @@
     4. Come down with quick, quiet feet.
   diagram_description: A runner climbs a hill with short steps, and another descends with quick feet, at the same effort.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <path d="M0 178 L136 134 Q160 126 184 134 L320 178 V200 H0 Z" fill="#262B36"/>
       <g transform="translate(70 155) scale(0.66)">
         <polyline points="18,-133 31,-107 53,-124" stroke="#6C7384" stroke-width="9"/>

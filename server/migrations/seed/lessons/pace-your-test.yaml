@@ -37,7 +37,7 @@
     4. If you were gasping at the end of either minute, start slower on the day.
   diagram_description: Six bars, one for each minute of the test. The effort rises from controlled in the first minute to all-out in the last.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="22" fill="#A9B0BF">How hard it should feel</text>
       <rect x="16" y="98" width="43" height="52" rx="7" fill="#7CC9A2"/>
       <rect x="65" y="84" width="43" height="66" rx="7" fill="#EDC15C"/>

@@ -33,7 +33,7 @@
     4. Change anything that rubbed, bounced or sat badly.
   diagram_description: 'A race in three parts: the first tenth just below goal pace, the middle at goal pace, and the last fifth faster if you can.'
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="22" fill="#A9B0BF">Your pace against the goal</text>
       <rect x="16" y="92" width="50" height="58" rx="7" fill="#8DB0F2"/>
       <rect x="70" y="78" width="176" height="72" rx="7" fill="#7CC9A2"/>

@@ -36,7 +36,7 @@
     4. When your pulse is well above it and your legs are heavy, go easy or rest.
   diagram_description: Fitness dips during a hard run, then climbs during sleep and easy days to a level above where it started.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="16,100 304,100" stroke="#A9B0BF" stroke-width="1.5" stroke-dasharray="3 6"/>
       <rect x="44" y="24" width="40" height="136" rx="8" fill="#262B36"/>
       <path d="M16 100 H44 C64 100 66 146 92 146 C140 146 170 56 226 56 C262 56 280 70 304 78" stroke="#7E98FF" stroke-width="4"/>

@@ -33,7 +33,7 @@
     4. If you fall short twice, start the next session more gently.
   diagram_description: Two sets of five repeats. In one, each repeat is slower than the one before. In the other, all five are equal.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="20" fill="#FF8A78">Too fast, then fading</text>
       <rect x="16" y="30" width="42" height="58" rx="5" fill="#FF8A78"/>
       <rect x="75" y="40" width="42" height="48" rx="5" fill="#FF8A78"/>

@@ -29,7 +29,7 @@
     4. Walk back, and notice how little lean you needed.
   diagram_description: Two runners from the side. One folds at the waist with the hips behind the foot. The other leans slightly, in one line from ankle to head.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="12,164 308,164" stroke="#3A4050" stroke-width="2"/>
       <g transform="translate(78 163) scale(0.82)">
         <polyline points="11,-121 19,-93 44,-105" stroke="#6C7384" stroke-width="9"/>

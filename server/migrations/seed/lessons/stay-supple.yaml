@@ -33,7 +33,7 @@
     4. Give the stiffer side an extra calf stretch, and check again in a month.
   diagram_description: A runner swings a leg before the run, and holds a kneeling hip stretch after it.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="12,156 308,156" stroke="#3A4050" stroke-width="2"/>
       <g transform="translate(62 155) scale(0.8)">
         <polyline points="2,-139 -19,-118 2,-100" stroke="#6C7384" stroke-width="9"/>

@@ -32,7 +32,7 @@
     4. Start one-sided exercises with the weaker leg, and compare again in a month.
   diagram_description: 'Three exercises for the muscles that runners need most: a split squat for the thighs, a bridge for the hips and a heel raise for the calves.'
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <polyline points="12,164 308,164" stroke="#3A4050" stroke-width="2"/>
       <g transform="translate(56 163) scale(0.8)">
         <polyline points="-0,-101 -21,-80 0,-62" stroke="#6C7384" stroke-width="9"/>

@@ -31,7 +31,7 @@
     4. Ease back into the walk. That jog is your starting pace.
   diagram_description: Three stages of run-walk. The jogs grow from one minute to five to twenty, while the walks shrink and disappear.
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <text x="16" y="22" fill="#FFFFFF">Jog 1 min, walk 90 s</text>
       <rect x="16" y="30" width="12" height="26" rx="4" fill="#8DB0F2"/>
       <rect x="30" y="46" width="20" height="10" rx="4" fill="#4B5262"/>

@@ -35,7 +35,7 @@
     4. Walk for 45 seconds, and go again.
   diagram_description: 'A warm-up as rising bars: mobility, ten minutes of easy jogging, three short strides, then the session.'
   diagram_svg: |
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" font-size="13" stroke-linecap="round" stroke-linejoin="round">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 200" fill="none" stroke-linecap="round" stroke-linejoin="round">
       <path d="M20 118 C80 100 130 62 200 44 S280 34 300 34" stroke="#5FE0AE" stroke-width="2" stroke-dasharray="3 6"/>
       <text x="20" y="56" fill="#5FE0AE">Warm muscles</text>
       <rect x="16" y="136" width="62" height="18" rx="5" fill="#6CC8CF"/>
