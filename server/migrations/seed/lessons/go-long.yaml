@@ -13,7 +13,7 @@
 
     ## Resist the big leap
 
-    One run that is far longer than anything you have done lately is a common road to injury. Your plan never goes more than a tenth beyond your longest run of the past month. On a good day, keep to it and enjoy feeling fresh.
+    One run that is far longer than anything you have done lately is a common road to injury. Your planned long run grows by no more than a tenth over your longest run of the past month. On a good day, keep to it and enjoy feeling fresh.
 
     ## Eating and drinking
 
