@@ -11,7 +11,7 @@ import { isInBounds } from './projection';
  */
 
 // Each polygon of the Google map is a native view.
-export const MAX_POLYGON_COUNT = 300;
+const MAX_POLYGON_COUNT = 300;
 
 const DRAWING_ORDER = ['rival', 'lost', 'mine', 'atRisk'];
 

@@ -2,7 +2,7 @@ import { generatedApi } from '../generated/endpoints';
 
 const VIEWPORT_LIFETIME_SEC = 600;
 
-export const territoryApi = generatedApi.enhanceEndpoints({
+const territoryApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getTerritory: { providesTags: ['Territory'] },
     // The suggestion depends on the next session too.
