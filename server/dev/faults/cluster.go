@@ -18,7 +18,7 @@ import (
 	"stridehold/server/dev/testbed"
 )
 
-// cluster is a scratch PostgreSQL server in a temporary directory, which the drills may crash.
+// cluster is a scratch PostgreSQL server in a temporary directory, which the checks may crash.
 type cluster struct {
 	binaryDirectory string
 	directory       string
@@ -73,7 +73,7 @@ func (c *cluster) assignToNobody() error {
 }
 
 func (c *cluster) runProgram(ctx context.Context, name string, arguments ...string) error {
-	command := exec.CommandContext(ctx, filepath.Join(c.binaryDirectory, name), arguments...) //nolint:gosec // The drills choose the program and its arguments.
+	command := exec.CommandContext(ctx, filepath.Join(c.binaryDirectory, name), arguments...) //nolint:gosec // The checks choose the program and its arguments.
 	command.Dir = c.directory
 	command.Env = append(os.Environ(), "PGDATA="+filepath.Join(c.directory, "data"))
 	command.SysProcAttr = &syscall.SysProcAttr{Credential: c.owner}

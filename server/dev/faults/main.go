@@ -28,10 +28,10 @@ import (
 	"stridehold/server/internal/database"
 )
 
-const drillTimeout = 3 * time.Minute
+const checkTimeout = 3 * time.Minute
 
-// drill is the environment of one check: a new database with one server on it.
-type drill struct {
+// environment is the state of one check: a new database with one server on it.
+type environment struct {
 	cluster     *cluster
 	binaryPath  string
 	databaseURL string
@@ -44,16 +44,16 @@ type drill struct {
 
 var checks = []struct {
 	name string
-	run  func(*drill, context.Context) (summary string, err error)
+	run  func(*environment, context.Context) (summary string, err error)
 }{
-	{"server killed during uploads", (*drill).checkServerCrash},
-	{"PostgreSQL crashed during uploads", (*drill).checkDatabaseCrash},
-	{"responses dropped after commit", (*drill).checkDroppedResponses},
-	{"accounts deleted during uploads", (*drill).checkDeletionDuringUploads},
-	{"SMTP server down", (*drill).checkMailOutage},
-	{"alerts across crashes", (*drill).checkAlertDelivery},
-	{"jobs after 40 days", (*drill).checkJobCatchUp},
-	{"backup and restore", (*drill).checkRestore},
+	{"server killed during uploads", (*environment).checkServerCrash},
+	{"PostgreSQL crashed during uploads", (*environment).checkDatabaseCrash},
+	{"responses dropped after commit", (*environment).checkDroppedResponses},
+	{"accounts deleted during uploads", (*environment).checkDeletionDuringUploads},
+	{"SMTP server down", (*environment).checkMailOutage},
+	{"alerts across crashes", (*environment).checkAlertDelivery},
+	{"jobs after 40 days", (*environment).checkJobCatchUp},
+	{"backup and restore", (*environment).checkRestore},
 }
 
 func main() {
@@ -84,8 +84,8 @@ func runChecks(ctx context.Context, nameFilter string) (err error) {
 		if !strings.Contains(check.name, nameFilter) {
 			continue
 		}
-		d := &drill{cluster: scratchCluster, binaryPath: binaryPath, databaseURL: scratchCluster.getURL(fmt.Sprint("drill_", index))}
-		if summary, err := d.runCheck(ctx, check.run); err != nil {
+		e := &environment{cluster: scratchCluster, binaryPath: binaryPath, databaseURL: scratchCluster.getURL(fmt.Sprint("check_", index))}
+		if summary, err := e.runCheck(ctx, check.run); err != nil {
 			failures = append(failures, fmt.Errorf("FAIL  %s: %w", check.name, err))
 		} else {
 			fmt.Printf("ok    %s: %s\n", check.name, summary)
@@ -94,44 +94,44 @@ func runChecks(ctx context.Context, nameFilter string) (err error) {
 	return errors.Join(failures...)
 }
 
-func (d *drill) runCheck(ctx context.Context, check func(*drill, context.Context) (string, error)) (summary string, err error) {
-	ctx, cancel := context.WithTimeout(ctx, drillTimeout)
+func (e *environment) runCheck(ctx context.Context, check func(*environment, context.Context) (string, error)) (summary string, err error) {
+	ctx, cancel := context.WithTimeout(ctx, checkTimeout)
 	defer cancel()
-	if d.smtpPort, err = testbed.FindFreePort(); err != nil {
+	if e.smtpPort, err = testbed.FindFreePort(); err != nil {
 		return "", err
 	}
-	if d.server, err = d.startServer(ctx, d.databaseURL); err != nil {
+	if e.server, err = e.startServer(ctx, e.databaseURL); err != nil {
 		return "", err
 	}
-	defer d.server.Kill()
+	defer e.server.Kill()
 
 	log := slog.New(slog.DiscardHandler)
-	if d.db, err = database.Open(ctx, d.databaseURL, 2, log); err != nil {
+	if e.db, err = database.Open(ctx, e.databaseURL, 2, log); err != nil {
 		return "", err
 	}
-	defer func() { err = errors.Join(err, database.Close(d.db)) }()
-	if d.app, err = application.New(devapp.BuildOptions(d.db, d.databaseURL, clock.System{}, log, d.smtpPort)); err != nil {
+	defer func() { err = errors.Join(err, database.Close(e.db)) }()
+	if e.app, err = application.New(devapp.BuildOptions(e.db, e.databaseURL, clock.System{}, log, e.smtpPort)); err != nil {
 		return "", err
 	}
-	return check(d, ctx)
+	return check(e, ctx)
 }
 
 // startServer discards the server's log, which the injected faults fill with expected errors.
-func (d *drill) startServer(ctx context.Context, databaseURL string) (*testbed.Server, error) {
-	return testbed.StartServer(ctx, d.binaryPath, databaseURL, d.smtpPort, io.Discard)
+func (e *environment) startServer(ctx context.Context, databaseURL string) (*testbed.Server, error) {
+	return testbed.StartServer(ctx, e.binaryPath, databaseURL, e.smtpPort, io.Discard)
 }
 
-func (d *drill) createRunners(count int) ([]scenario.Runner, error) {
-	return scenario.CreateRunners(d.app, d.server.URL, count, accounttest.WithPremium())
+func (e *environment) createRunners(count int) ([]scenario.Runner, error) {
+	return scenario.CreateRunners(e.app, e.server.URL, count, accounttest.WithPremium())
 }
 
 // checkCounts runs each query, which counts something, and compares the result with its expected value.
-func (d *drill) checkCounts(ctx context.Context, expectedByQuery map[string]int) error {
+func (e *environment) checkCounts(ctx context.Context, expectedByQuery map[string]int) error {
 	var failures []error
 	for query, expected := range expectedByQuery {
 		var actual int
 		// A connection that a crash broke fails once before the pool replaces it.
-		if err := testbed.Retry(ctx, func() error { return d.db.WithContext(ctx).Raw(query).Scan(&actual).Error }); err != nil {
+		if err := testbed.Retry(ctx, func() error { return e.db.WithContext(ctx).Raw(query).Scan(&actual).Error }); err != nil {
 			return err
 		}
 		if actual != expected {

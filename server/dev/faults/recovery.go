@@ -19,24 +19,24 @@ import (
 	"stridehold/server/internal/mail/mailtest"
 )
 
-func (d *drill) checkMailOutage(ctx context.Context) (summary string, err error) {
-	if err := d.server.NewClient("").Call(ctx, "signUp", scenario.Values{"email": "ana@example.com"}, nil); err != nil {
+func (e *environment) checkMailOutage(ctx context.Context) (summary string, err error) {
+	if err := e.server.NewClient("").Call(ctx, "signUp", scenario.Values{"email": "ana@example.com"}, nil); err != nil {
 		return "", err
 	}
-	if err := d.waitForCount(ctx, "SELECT count(*) FROM mail_outbox WHERE attempt_count > 0", 1); err != nil {
+	if err := e.waitForCount(ctx, "SELECT count(*) FROM mail_outbox WHERE attempt_count > 0", 1); err != nil {
 		return "", err
 	}
-	if err := d.server.CrashAndRestart(ctx); err != nil {
+	if err := e.server.CrashAndRestart(ctx); err != nil {
 		return "", err
 	}
-	inbox, err := mailtest.Listen(d.smtpPort)
+	inbox, err := mailtest.Listen(e.smtpPort)
 	if err != nil {
 		return "", err
 	}
 	defer func() { err = errors.Join(err, inbox.Close()) }()
 
 	recoveredAt := time.Now()
-	if err := d.waitForCount(ctx, "SELECT count(*) FROM mail_outbox", 0); err != nil {
+	if err := e.waitForCount(ctx, "SELECT count(*) FROM mail_outbox", 0); err != nil {
 		return "", err
 	}
 	if messageCount := len(inbox.Messages); messageCount != 1 {
@@ -45,39 +45,39 @@ func (d *drill) checkMailOutage(ctx context.Context) (summary string, err error)
 	return fmt.Sprintf("the code arrived once, %.0f s after SMTP returned", time.Since(recoveredAt).Seconds()), nil
 }
 
-func (d *drill) waitForCount(ctx context.Context, query string, expected int) error {
-	return testbed.Retry(ctx, func() error { return d.checkCounts(ctx, map[string]int{query: expected}) })
+func (e *environment) waitForCount(ctx context.Context, query string, expected int) error {
+	return testbed.Retry(ctx, func() error { return e.checkCounts(ctx, map[string]int{query: expected}) })
 }
 
 // checkAlertDelivery lets three runners take the same cells in turn. The first loses them on an open
 // socket just after PostgreSQL crashes; the second, just before the server does.
-func (d *drill) checkAlertDelivery(ctx context.Context) (string, error) {
-	runners, err := d.createRunners(3)
+func (e *environment) checkAlertDelivery(ctx context.Context) (string, error) {
+	runners, err := e.createRunners(3)
 	if err != nil {
 		return "", err
 	}
 	takeCells := func(runner scenario.Runner, endedAgo time.Duration) error {
-		values := contestedRun.BuildUploadValues()
+		values := sharedRun.BuildUploadValues()
 		values["endedAt"] = time.Now().Add(-endedAgo)
 		return testbed.Retry(ctx, func() error { return runner.Call(ctx, "uploadWorkout", values, nil) })
 	}
 
-	firstSocket, err := d.server.OpenSocket(ctx, runners[0].AccessToken)
+	firstSocket, err := e.server.OpenSocket(ctx, runners[0].AccessToken)
 	if err != nil {
 		return "", err
 	}
 	defer firstSocket.Close()
-	if err := errors.Join(takeCells(runners[0], 2*time.Hour), d.cluster.crashAndRestart(ctx), takeCells(runners[1], time.Hour)); err != nil {
+	if err := errors.Join(takeCells(runners[0], 2*time.Hour), e.cluster.crashAndRestart(ctx), takeCells(runners[1], time.Hour)); err != nil {
 		return "", err
 	}
 	if _, err := firstSocket.WaitForInvasion(); err != nil {
 		return "", fmt.Errorf("after the database crash: %w", err)
 	}
 
-	if err := errors.Join(takeCells(runners[2], 0), d.server.CrashAndRestart(ctx)); err != nil {
+	if err := errors.Join(takeCells(runners[2], 0), e.server.CrashAndRestart(ctx)); err != nil {
 		return "", err
 	}
-	secondSocket, err := d.server.OpenSocket(ctx, runners[1].AccessToken)
+	secondSocket, err := e.server.OpenSocket(ctx, runners[1].AccessToken)
 	if err != nil {
 		return "", err
 	}
@@ -89,22 +89,22 @@ func (d *drill) checkAlertDelivery(ctx context.Context) (string, error) {
 }
 
 // createActiveRunner returns a runner with a plan, cells and points.
-func (d *drill) createActiveRunner(ctx context.Context) (scenario.Runner, error) {
-	runners, err := d.createRunners(1)
+func (e *environment) createActiveRunner(ctx context.Context) (scenario.Runner, error) {
+	runners, err := e.createRunners(1)
 	if err != nil {
 		return scenario.Runner{}, err
 	}
 	return runners[0], errors.Join(
 		runners[0].Call(ctx, "startWalkingPlan", nil, nil),
-		runners[0].Call(ctx, "uploadWorkout", contestedRun.BuildUploadValues(), nil))
+		runners[0].Call(ctx, "uploadWorkout", sharedRun.BuildUploadValues(), nil))
 }
 
 // checkJobCatchUp has two instances run their overdue jobs at the same time, twice.
-func (d *drill) checkJobCatchUp(ctx context.Context) (string, error) {
-	if _, err := d.createActiveRunner(ctx); err != nil {
+func (e *environment) checkJobCatchUp(ctx context.Context) (string, error) {
+	if _, err := e.createActiveRunner(ctx); err != nil {
 		return "", err
 	}
-	secondServer, err := d.startServer(ctx, d.databaseURL)
+	secondServer, err := e.startServer(ctx, e.databaseURL)
 	if err != nil {
 		return "", err
 	}
@@ -116,7 +116,7 @@ func (d *drill) checkJobCatchUp(ctx context.Context) (string, error) {
 	runJobs := scenario.Request{Method: http.MethodPost, Path: "/dev/jobs/run"}
 	for _, request := range []scenario.Request{advanceClock, runJobs, runJobs} {
 		var group errgroup.Group
-		for _, server := range []*testbed.Server{d.server, secondServer} {
+		for _, server := range []*testbed.Server{e.server, secondServer} {
 			group.Go(func() error {
 				_, err := server.NewClient("").Send(ctx, request)
 				return err
@@ -126,7 +126,7 @@ func (d *drill) checkJobCatchUp(ctx context.Context) (string, error) {
 			return "", err
 		}
 	}
-	return "one new plan month, one decay and one season badge", d.checkCounts(ctx, map[string]int{
+	return "one new plan month, one decay and one season badge", e.checkCounts(ctx, map[string]int{
 		"SELECT count(*) FROM plans": 2,
 		"SELECT count(*) FROM cells": 0,
 
@@ -137,20 +137,20 @@ func (d *drill) checkJobCatchUp(ctx context.Context) (string, error) {
 }
 
 // checkRestore follows the commands in docs/deployment.md.
-func (d *drill) checkRestore(ctx context.Context) (string, error) {
-	runner, err := d.createActiveRunner(ctx)
+func (e *environment) checkRestore(ctx context.Context) (string, error) {
+	runner, err := e.createActiveRunner(ctx)
 	if err != nil {
 		return "", err
 	}
-	restoredURL := d.cluster.getURL("restored")
+	restoredURL := e.cluster.getURL("restored")
 	err = errors.Join(
-		d.cluster.runProgram(ctx, "pg_dump", "--format=custom", "--file=stridehold.dump", d.databaseURL),
-		devdb.RunAdminStatement(ctx, d.databaseURL, "CREATE DATABASE restored"),
-		d.cluster.runProgram(ctx, "pg_restore", "--exit-on-error", "--no-owner", "--dbname="+restoredURL, "stridehold.dump"))
+		e.cluster.runProgram(ctx, "pg_dump", "--format=custom", "--file=stridehold.dump", e.databaseURL),
+		devdb.RunAdminStatement(ctx, e.databaseURL, "CREATE DATABASE restored"),
+		e.cluster.runProgram(ctx, "pg_restore", "--exit-on-error", "--no-owner", "--dbname="+restoredURL, "stridehold.dump"))
 	if err != nil {
 		return "", err
 	}
-	restoredServer, err := d.startServer(ctx, restoredURL)
+	restoredServer, err := e.startServer(ctx, restoredURL)
 	if err != nil {
 		return "", err
 	}

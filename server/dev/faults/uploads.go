@@ -30,19 +30,19 @@ const (
 	runDuration     = 10 * time.Minute
 )
 
-// contestedRun is the route of every runner, so that concurrent uploads take each other's cells.
-var contestedRun = scenario.Run{Latitude: 38.72, Longitude: -9.15, Duration: runDuration}
+// sharedRun is the route of every runner, so that concurrent uploads take each other's cells.
+var sharedRun = scenario.Run{Latitude: 38.72, Longitude: -9.15, Duration: runDuration}
 
-func (d *drill) checkServerCrash(ctx context.Context) (string, error) {
-	return d.uploadDuringFaults(ctx, d.server.URL, d.server.CrashAndRestart)
+func (e *environment) checkServerCrash(ctx context.Context) (string, error) {
+	return e.uploadDuringFaults(ctx, e.server.URL, e.server.CrashAndRestart)
 }
 
-func (d *drill) checkDatabaseCrash(ctx context.Context) (string, error) {
-	return d.uploadDuringFaults(ctx, d.server.URL, d.cluster.crashAndRestart)
+func (e *environment) checkDatabaseCrash(ctx context.Context) (string, error) {
+	return e.uploadDuringFaults(ctx, e.server.URL, e.cluster.crashAndRestart)
 }
 
-func (d *drill) checkDroppedResponses(ctx context.Context) (string, error) {
-	target, err := url.Parse(d.server.URL)
+func (e *environment) checkDroppedResponses(ctx context.Context) (string, error) {
+	target, err := url.Parse(e.server.URL)
 	if err != nil {
 		return "", err
 	}
@@ -57,13 +57,13 @@ func (d *drill) checkDroppedResponses(ctx context.Context) (string, error) {
 	proxy.ErrorHandler = func(http.ResponseWriter, *http.Request, error) { panic(http.ErrAbortHandler) }
 	proxyServer := httptest.NewServer(proxy)
 	defer proxyServer.Close()
-	return d.uploadDuringFaults(ctx, proxyServer.URL, func(context.Context) error { return nil })
+	return e.uploadDuringFaults(ctx, proxyServer.URL, func(context.Context) error { return nil })
 }
 
 // uploadDuringFaults calls injectFault after every uploadsPerFault acknowledgements, while the other
 // runners' uploads are in flight. An acknowledged upload is never sent again.
-func (d *drill) uploadDuringFaults(ctx context.Context, baseURL string, injectFault func(context.Context) error) (string, error) {
-	runners, err := d.createRunners(uploaderCount)
+func (e *environment) uploadDuringFaults(ctx context.Context, baseURL string, injectFault func(context.Context) error) (string, error) {
+	runners, err := e.createRunners(uploaderCount)
 	if err != nil {
 		return "", err
 	}
@@ -75,7 +75,7 @@ func (d *drill) uploadDuringFaults(ctx context.Context, baseURL string, injectFa
 		runner.BaseURL = baseURL
 		group.Go(func() error {
 			for index := range uploadsPerUser {
-				values := contestedRun.BuildUploadValues()
+				values := sharedRun.BuildUploadValues()
 				values["workoutId"] = uuid.New()
 				values["endedAt"] = startedAt.Add(time.Duration(index-uploadsPerUser) * runDuration)
 				err := testbed.Retry(groupCtx, func() error {
@@ -97,11 +97,11 @@ func (d *drill) uploadDuringFaults(ctx context.Context, baseURL string, injectFa
 	if err := group.Wait(); err != nil {
 		return "", err
 	}
-	return fmt.Sprintf("%d workouts stored once in %d attempts", uploadCount, attemptCount.Load()), d.checkUploadsCountedOnce(ctx)
+	return fmt.Sprintf("%d workouts stored once in %d attempts", uploadCount, attemptCount.Load()), e.checkUploadsCountedOnce(ctx)
 }
 
-func (d *drill) checkUploadsCountedOnce(ctx context.Context) error {
-	return d.checkCounts(ctx, map[string]int{
+func (e *environment) checkUploadsCountedOnce(ctx context.Context) error {
+	return e.checkCounts(ctx, map[string]int{
 		"SELECT count(*) FROM workouts":                            uploadCount,
 		"SELECT count(*) FROM workout_tracks":                      uploadCount,
 		"SELECT count(*) FROM xp_awards WHERE source = 'distance'": uploadCount,
@@ -112,10 +112,10 @@ func (d *drill) checkUploadsCountedOnce(ctx context.Context) error {
 	})
 }
 
-// checkDeletionDuringUploads has each of many runners take the contested cells and delete their
+// checkDeletionDuringUploads has each of many runners take the same cells and delete their
 // account while others are taking those cells back. No request may need a retry.
-func (d *drill) checkDeletionDuringUploads(ctx context.Context) (string, error) {
-	runners, err := d.createRunners(uploadCount)
+func (e *environment) checkDeletionDuringUploads(ctx context.Context) (string, error) {
+	runners, err := e.createRunners(uploadCount)
 	if err != nil {
 		return "", err
 	}
@@ -124,14 +124,14 @@ func (d *drill) checkDeletionDuringUploads(ctx context.Context) (string, error) 
 	for _, runner := range runners {
 		group.Go(func() error {
 			return errors.Join(
-				runner.Call(groupCtx, "uploadWorkout", contestedRun.BuildUploadValues(), nil),
+				runner.Call(groupCtx, "uploadWorkout", sharedRun.BuildUploadValues(), nil),
 				runner.Call(groupCtx, "deleteAccount", scenario.Values{"password": accounttest.Password}, nil))
 		})
 	}
 	if err := group.Wait(); err != nil {
 		return "", err
 	}
-	return fmt.Sprintf("%d uploads and deletions without an error", uploadCount), d.checkCounts(ctx, map[string]int{
+	return fmt.Sprintf("%d uploads and deletions without an error", uploadCount), e.checkCounts(ctx, map[string]int{
 		"SELECT count(*) FROM users": 0,
 		"SELECT count(*) FROM cells": 0,
 	})

@@ -1,5 +1,5 @@
 // Package testbed runs development servers as child processes on loopback, for the benchmark and
-// the fault drills.
+// the fault checks.
 package testbed
 
 import (

@@ -59,10 +59,10 @@ type exportQuery struct {
 func (s *Service) WriteExport(ctx context.Context, userID uuid.UUID, output io.Writer) error {
 	ctx, cancel := context.WithTimeout(ctx, exportTimeout)
 	defer cancel()
-	if !s.exportSlots.TryAcquire(1) {
+	if !s.exportSemaphore.TryAcquire(1) {
 		return errExportsBusy
 	}
-	defer s.exportSlots.Release(1)
+	defer s.exportSemaphore.Release(1)
 	if err := s.limiter.Check(ctx, exportsByUser, userID.String()); err != nil {
 		return err
 	}

@@ -43,7 +43,7 @@ func (s *Service) checkCredentials(ctx context.Context, email, password string) 
 	}
 	if user == nil {
 		// An unknown address takes as long to refuse as a wrong password.
-		matchesPassword(s.decoyPasswordHash, password)
+		matchesPassword(s.dummyPasswordHash, password)
 	} else if matchesPassword(user.PasswordHash, password) {
 		return *user, nil
 	}

@@ -37,11 +37,11 @@ func (s *Service) ReplacePhoto(ctx context.Context, userID uuid.UUID, upload io.
 	if err != nil {
 		return Profile{}, apierror.InvalidField("photo", "invalid")
 	}
-	if err := s.photoDecoders.Acquire(ctx, 1); err != nil {
+	if err := s.photoSemaphore.Acquire(ctx, 1); err != nil {
 		return Profile{}, err
 	}
 	encoded, err := encodePhoto(original)
-	s.photoDecoders.Release(1)
+	s.photoSemaphore.Release(1)
 	if err != nil {
 		return Profile{}, err
 	}

@@ -41,24 +41,24 @@ type Service struct {
 	outbox  *mail.Outbox
 	config  Config
 
-	decoyPasswordHash string
-	// photoDecoders bounds memory: decoding the largest photo takes several hundred megabytes.
-	photoDecoders *semaphore.Weighted
-	exportSlots   *semaphore.Weighted
+	dummyPasswordHash string
+	// photoSemaphore bounds memory: decoding the largest photo takes several hundred megabytes.
+	photoSemaphore  *semaphore.Weighted
+	exportSemaphore *semaphore.Weighted
 }
 
 // NewService returns a service without hooks.
 func NewService(db *gorm.DB, clock clock.Clock, limiter *ratelimit.Limiter, outbox *mail.Outbox, config Config) (*Service, error) {
 	service := &Service{
-		db:            db,
-		clock:         clock,
-		limiter:       limiter,
-		outbox:        outbox,
-		config:        config,
-		photoDecoders: semaphore.NewWeighted(1),
-		exportSlots:   semaphore.NewWeighted(maxConcurrentExports),
+		db:              db,
+		clock:           clock,
+		limiter:         limiter,
+		outbox:          outbox,
+		config:          config,
+		photoSemaphore:  semaphore.NewWeighted(1),
+		exportSemaphore: semaphore.NewWeighted(maxConcurrentExports),
 	}
 	var err error
-	service.decoyPasswordHash, err = service.hashPassword("password", rand.Text())
+	service.dummyPasswordHash, err = service.hashPassword("password", rand.Text())
 	return service, err
 }

@@ -115,12 +115,12 @@ func TestCodeIsVoidAfterFiveWrongAttempts(t *testing.T) {
 
 func TestCodeVerifiesOnlyItsOwnSignUp(t *testing.T) {
 	server := apitest.NewServer(t)
-	strangerCode := signUpAna(t, server, "a stranger's password")
+	otherCode := signUpAna(t, server, "another password")
 	anaCode := signUpAna(t, server, anaPassword)
 
-	verifyAna(server, anaPassword, strangerCode).RequireError(http.StatusBadRequest, "invalid_code")
+	verifyAna(server, anaPassword, otherCode).RequireError(http.StatusBadRequest, "invalid_code")
 	verifyAna(server, anaPassword, anaCode).RequireStatus(http.StatusOK)
-	postCredentials(server, "/auth/login", anaEmail, "a stranger's password").RequireError(http.StatusBadRequest, "invalid_credentials")
+	postCredentials(server, "/auth/login", anaEmail, "another password").RequireError(http.StatusBadRequest, "invalid_credentials")
 }
 
 func TestSignUpAnswersTheSameForAnExistingAccount(t *testing.T) {

@@ -30,18 +30,18 @@ func TestOnlySignInAndPhotosArePublic(t *testing.T) {
 func TestNoOperationFailsBeforeOnboarding(t *testing.T) {
 	f := newFixture(t)
 	for _, operation := range scenario.ListOperations() {
-		newcomer := f.createRunner(accounttest.WithoutOnboarding())
+		newRunner := f.createRunner(accounttest.WithoutOnboarding())
 
-		response := f.send(newcomer.AccessToken, f.encode(f.Runner.BuildExample(operation, nil)))
+		response := f.send(newRunner.AccessToken, f.encode(f.Runner.BuildExample(operation, nil)))
 
 		assert.Less(t, response.Status, http.StatusInternalServerError, operation.ID)
 	}
 }
 
-// sendRunnersExamplesAsStranger sends every private operation with the runner's ids, also where an
+// sendRunnersExamplesAsOtherUser sends every private operation with the runner's ids, also where an
 // upload would use a new id, and returns the successful responses by operation id.
-func (f fixture) sendRunnersExamplesAsStranger() map[string]string {
-	stranger := f.createRunner(accounttest.WithPremium())
+func (f fixture) sendRunnersExamplesAsOtherUser() map[string]string {
+	otherUser := f.createRunner(accounttest.WithPremium())
 	overrides := scenario.Values{"userId": f.Runner.ID, "id": f.Runner.Values["commentId"]}
 	for _, name := range privateIDNames {
 		overrides[name] = f.Runner.Values[name]
@@ -52,21 +52,21 @@ func (f fixture) sendRunnersExamplesAsStranger() map[string]string {
 		if operation.IsPublic || operation.ID == "addFriend" {
 			continue
 		}
-		if response := f.send(stranger.AccessToken, f.encode(f.Runner.BuildExample(operation, overrides))); response.Status == http.StatusOK {
+		if response := f.send(otherUser.AccessToken, f.encode(f.Runner.BuildExample(operation, overrides))); response.Status == http.StatusOK {
 			responses[operation.ID] = string(response.Body)
 		}
 	}
 	return responses
 }
 
-func TestStrangerReadsNothingPrivate(t *testing.T) {
+func TestOtherUserReadsNothingPrivate(t *testing.T) {
 	f := newFixture(t)
 	secrets := []string{f.Runner.Email, f.Rival.ID.String()}
 	for _, name := range privateIDNames {
 		secrets = append(secrets, f.Runner.Values[name].(string))
 	}
 
-	for operationID, body := range f.sendRunnersExamplesAsStranger() {
+	for operationID, body := range f.sendRunnersExamplesAsOtherUser() {
 		// A ranking and a search name runners, though never as the owner of a cell.
 		if slices.Contains([]string{"getRanking", "searchRunners"}, operationID) {
 			body = strings.ReplaceAll(body, f.Rival.ID.String(), "")
@@ -77,11 +77,11 @@ func TestStrangerReadsNothingPrivate(t *testing.T) {
 	}
 }
 
-func TestStrangerChangesNothing(t *testing.T) {
+func TestOtherUserChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	expected := f.exportTables(f.Runner)
 
-	f.sendRunnersExamplesAsStranger()
+	f.sendRunnersExamplesAsOtherUser()
 
 	assert.Equal(t, expected, f.exportTables(f.Runner))
 }

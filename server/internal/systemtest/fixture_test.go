@@ -17,7 +17,7 @@ import (
 
 // fixture is a server on which one runner has data in every feature.
 type fixture struct {
-	scenario.Cast
+	scenario.Participants
 	server *apitest.Server
 	t      *testing.T
 }
@@ -35,7 +35,7 @@ func hideName(user *account.User) {
 func newFixture(t *testing.T) fixture {
 	f := fixture{t: t}
 	f.server = apitest.NewServer(t, func(options *application.Options) { options.ReceiptVerifier = lifetimeStore{} })
-	f.Cast = scenario.Cast{
+	f.Participants = scenario.Participants{
 		Runner: f.createRunner(), Friend: f.createRunner(), Rival: f.createRunner(hideName),
 		Clock: f.server.Clock, Latitude: 38.72, Longitude: -9.15,
 	}

@@ -1,5 +1,5 @@
 // Package scenario builds a valid request for any operation of the contract, and uses such requests
-// to give a runner data in every feature. System tests, benchmarks and fault drills share it.
+// to give a runner data in every feature. System tests, benchmarks and fault checks share it.
 package scenario
 
 import (

@@ -20,8 +20,8 @@ const (
 	viewportDegrees  = 0.05
 )
 
-// Cast is a runner and the people in their history. The three share Clock with the server.
-type Cast struct {
+// Participants are a runner and the people in their history. The three share Clock with the server.
+type Participants struct {
 	Runner Runner
 	// Friend likes and comments on the runner's post. Rival takes the runner's cells and is blocked.
 	Friend Runner
@@ -32,11 +32,11 @@ type Cast struct {
 	Longitude float64
 }
 
-// Populate gives the cast's runner data in every feature, and sets the runner's Values so that the
+// Populate gives the runner data in every feature, and sets the runner's Values so that the
 // example of each operation addresses that data.
-func (c Cast) Populate(ctx context.Context) error {
-	c.Runner.Values = c.buildInitialValues()
-	for _, step := range []func(context.Context) error{c.startPlan, c.runAndLoseCells, c.socialize, c.useRemainingFeatures} {
+func (p Participants) Populate(ctx context.Context) error {
+	p.Runner.Values = p.buildInitialValues()
+	for _, step := range []func(context.Context) error{p.startPlan, p.runAndLoseCells, p.createSocialData, p.useRemainingFeatures} {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("populate runner: %w", err)
 		}
@@ -44,90 +44,90 @@ func (c Cast) Populate(ctx context.Context) error {
 	return nil
 }
 
-func (c Cast) buildRun(duration time.Duration) Run {
-	return Run{Latitude: c.Latitude, Longitude: c.Longitude, Duration: duration}
+func (p Participants) buildRun(duration time.Duration) Run {
+	return Run{Latitude: p.Latitude, Longitude: p.Longitude, Duration: duration}
 }
 
-func (c Cast) buildInitialValues() Values {
+func (p Participants) buildInitialValues() Values {
 	return Values{
-		"email": c.Runner.Email, "userId": c.Friend.ID.String(),
+		"email": p.Runner.Email, "userId": p.Friend.ID.String(),
 		"password": accounttest.Password, "currentPassword": accounttest.Password, "newPassword": accounttest.Password,
 		"displayName": nil, "birthDate": "1990-05-10", "regionId": "pt-lisboa", "timeZone": "Europe/Lisbon",
 		"heightCm": 170, "weightKg": 70, "showName": true,
 		"weeklyRunMinutes": 120, "longestRunMinutes": 45, "trainingWeekdays": []any{2, 4, 7}, "longRunWeekday": 7,
 		"updateMe.type": "fitness", "query": "runner", "searchRegions.query": "lisb", "weekCount": 12,
-		"north": c.Latitude + viewportDegrees, "south": c.Latitude - viewportDegrees,
-		"east": c.Longitude + viewportDegrees, "west": c.Longitude - viewportDegrees,
-		"receipt": "dev:lifetime:" + c.Runner.ID.String(), "exerciseId": "squat", "hasSeenDoctor": true,
+		"north": p.Latitude + viewportDegrees, "south": p.Latitude - viewportDegrees,
+		"east": p.Longitude + viewportDegrees, "west": p.Longitude - viewportDegrees,
+		"receipt": "dev:lifetime:" + p.Runner.ID.String(), "exerciseId": "squat", "hasSeenDoctor": true,
 
-		"uploadTest.testId": NewID, "uploadTest.type": "6min", "uploadTest.fixes": c.buildRun(testDuration).BuildFixes(),
+		"uploadTest.testId": NewID, "uploadTest.type": "6min", "uploadTest.fixes": p.buildRun(testDuration).BuildFixes(),
 		"uploadWorkout.workoutId": NewID, "uploadWorkout.sessionId": nil,
-		"uploadWorkout.fixes": c.buildRun(shortRunDuration).BuildFixes(), "elapsedMs": shortRunDuration.Milliseconds(),
+		"uploadWorkout.fixes": p.buildRun(shortRunDuration).BuildFixes(), "elapsedMs": shortRunDuration.Milliseconds(),
 		"pauses": []any{map[string]any{"startOffsetMs": 1000, "endOffsetMs": 2000}}, "endOffsetMs": shortRunDuration.Milliseconds(),
 		"heartRate": map[string]any{"offsetMs": []any{60_000}, "bpm": []any{150}},
 		"reps":      10, "holdSec": nil, "isDone": true,
-		"createReport.subjectId": c.Rival.ID.String(), "blockRunner.userId": c.Rival.ID.String(), "blockRunner.commentId": nil,
+		"createReport.subjectId": p.Rival.ID.String(), "blockRunner.userId": p.Rival.ID.String(), "blockRunner.commentId": nil,
 	}
 }
 
-func (c Cast) startPlan(ctx context.Context) error {
+func (p Participants) startPlan(ctx context.Context) error {
 	var test generated.FitnessTest
-	if err := c.Runner.Call(ctx, "uploadTest", nil, &test); err != nil {
+	if err := p.Runner.Call(ctx, "uploadTest", nil, &test); err != nil {
 		return err
 	}
-	c.Runner.Values["testId"] = test.ID.String()
-	if err := c.Runner.Call(ctx, "saveTest", Values{"isConfirmed": true}, nil); err != nil {
+	p.Runner.Values["testId"] = test.ID.String()
+	if err := p.Runner.Call(ctx, "saveTest", Values{"isConfirmed": true}, nil); err != nil {
 		return err
 	}
 	var plan generated.Plan
-	if err := c.Runner.Call(ctx, "getCurrentPlan", nil, &plan); err != nil {
+	if err := p.Runner.Call(ctx, "getCurrentPlan", nil, &plan); err != nil {
 		return err
 	}
 	session := plan.Sessions[len(plan.Sessions)-1]
-	c.Runner.Values["planId"] = plan.ID.String()
-	c.Runner.Values["sessionId"] = session.ID.String()
-	c.Runner.Values["moveSession.date"] = session.ScheduledDate.String()
+	p.Runner.Values["planId"] = plan.ID.String()
+	p.Runner.Values["sessionId"] = session.ID.String()
+	p.Runner.Values["moveSession.date"] = session.ScheduledDate.String()
 	return nil
 }
 
-func (c Cast) runAndLoseCells(ctx context.Context) error {
-	c.Clock.Advance(time.Hour)
+func (p Participants) runAndLoseCells(ctx context.Context) error {
+	p.Clock.Advance(time.Hour)
 	var workout generated.Workout
-	values := c.buildRun(2 * shortRunDuration).BuildUploadValues()
+	values := p.buildRun(2 * shortRunDuration).BuildUploadValues()
 	delete(values, "sets")
 	delete(values, "health")
-	if err := c.Runner.Call(ctx, "uploadWorkout", values, &workout); err != nil {
+	if err := p.Runner.Call(ctx, "uploadWorkout", values, &workout); err != nil {
 		return err
 	}
-	c.Runner.Values["workoutId"] = workout.ID.String()
-	c.Runner.Values["subjectId"] = workout.ID.String()
-	c.Runner.Values["h3Index"] = workout.Cells[len(workout.Cells)/2].H3Index
+	p.Runner.Values["workoutId"] = workout.ID.String()
+	p.Runner.Values["subjectId"] = workout.ID.String()
+	p.Runner.Values["h3Index"] = workout.Cells[len(workout.Cells)/2].H3Index
 
-	c.Clock.Advance(time.Hour)
-	return c.Rival.Call(ctx, "uploadWorkout", c.buildRun(shortRunDuration).BuildUploadValues(), nil)
+	p.Clock.Advance(time.Hour)
+	return p.Rival.Call(ctx, "uploadWorkout", p.buildRun(shortRunDuration).BuildUploadValues(), nil)
 }
 
-func (c Cast) socialize(ctx context.Context) error {
+func (p Participants) createSocialData(ctx context.Context) error {
 	var post generated.Post
-	if err := c.Runner.Call(ctx, "savePost", nil, &post); err != nil {
+	if err := p.Runner.Call(ctx, "savePost", nil, &post); err != nil {
 		return err
 	}
 	commentID := uuid.NewString()
-	c.Runner.Values["postId"], c.Runner.Values["commentId"] = post.ID.String(), commentID
-	aboutRunner := Values{"userId": c.Runner.ID, "postId": post.ID}
+	p.Runner.Values["postId"], p.Runner.Values["commentId"] = post.ID.String(), commentID
+	aboutRunner := Values{"userId": p.Runner.ID, "postId": post.ID}
 	return errors.Join(
-		c.Runner.Call(ctx, "addFriend", nil, nil),
-		c.Friend.Call(ctx, "addFriend", aboutRunner, nil),
-		c.Friend.Call(ctx, "likePost", aboutRunner, nil),
-		c.Friend.Call(ctx, "createComment", aboutRunner, nil),
-		c.Runner.Call(ctx, "likePost", nil, nil),
-		c.Runner.Call(ctx, "createComment", Values{"id": commentID}, nil),
-		c.Runner.Call(ctx, "createReport", nil, nil),
-		c.Runner.Call(ctx, "blockRunner", nil, nil),
+		p.Runner.Call(ctx, "addFriend", nil, nil),
+		p.Friend.Call(ctx, "addFriend", aboutRunner, nil),
+		p.Friend.Call(ctx, "likePost", aboutRunner, nil),
+		p.Friend.Call(ctx, "createComment", aboutRunner, nil),
+		p.Runner.Call(ctx, "likePost", nil, nil),
+		p.Runner.Call(ctx, "createComment", Values{"id": commentID}, nil),
+		p.Runner.Call(ctx, "createReport", nil, nil),
+		p.Runner.Call(ctx, "blockRunner", nil, nil),
 	)
 }
 
-func (c Cast) useRemainingFeatures(ctx context.Context) error {
+func (p Participants) useRemainingFeatures(ctx context.Context) error {
 	var (
 		me      generated.Me
 		lessons generated.LessonList
@@ -135,22 +135,22 @@ func (c Cast) useRemainingFeatures(ctx context.Context) error {
 		alerts  generated.AlertPage
 	)
 	err := errors.Join(
-		c.Runner.Call(ctx, "uploadPhoto", nil, &me),
-		c.Runner.Call(ctx, "listLessons", nil, &lessons),
-		c.Runner.Call(ctx, "listBlocks", nil, &blocks),
-		c.Runner.Call(ctx, "listAlerts", nil, &alerts),
+		p.Runner.Call(ctx, "uploadPhoto", nil, &me),
+		p.Runner.Call(ctx, "listLessons", nil, &lessons),
+		p.Runner.Call(ctx, "listBlocks", nil, &blocks),
+		p.Runner.Call(ctx, "listAlerts", nil, &alerts),
 	)
 	if err != nil {
 		return err
 	}
-	c.Runner.Values["photoId"] = path.Base(*me.PhotoPath)
-	c.Runner.Values["lessonId"] = lessons.Items[0].ID
-	c.Runner.Values["blockId"] = blocks.Items[0].ID.String()
-	c.Runner.Values["alertIds"] = []any{alerts.Items[0].ID.String()}
+	p.Runner.Values["photoId"] = path.Base(*me.PhotoPath)
+	p.Runner.Values["lessonId"] = lessons.Items[0].ID
+	p.Runner.Values["blockId"] = blocks.Items[0].ID.String()
+	p.Runner.Values["alertIds"] = []any{alerts.Items[0].ID.String()}
 	return errors.Join(
-		c.Runner.Call(ctx, "completeLesson", nil, nil),
-		c.Runner.Call(ctx, "importHealthSamples", nil, nil),
-		c.Runner.Call(ctx, "saveWeight", nil, nil),
-		c.Runner.Call(ctx, "saveCheckIn", Values{"painArea": nil}, nil),
+		p.Runner.Call(ctx, "completeLesson", nil, nil),
+		p.Runner.Call(ctx, "importHealthSamples", nil, nil),
+		p.Runner.Call(ctx, "saveWeight", nil, nil),
+		p.Runner.Call(ctx, "saveCheckIn", Values{"painArea": nil}, nil),
 	)
 }

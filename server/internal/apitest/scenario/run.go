@@ -8,10 +8,10 @@ import (
 const (
 	speedMetersPerSecond = 12 / 3.6
 	metersPerDegree      = 111_195
-	wanderM              = 2
+	noiseM               = 2
 )
 
-// Run is one lap of a circle at 12 km/h, with a fix a second and a little GPS wander.
+// Run is one lap of a circle at 12 km/h, with a fix a second and a little GPS noise.
 type Run struct {
 	// Latitude and Longitude are the start, which is the circle's southernmost point.
 	Latitude  float64
@@ -26,8 +26,8 @@ func (r Run) BuildFixes() map[string]any {
 	radiusM := speedMetersPerSecond * float64(durationSec) / (2 * math.Pi)
 	for second := range durationSec + 1 {
 		angle := 2 * math.Pi * float64(second) / float64(durationSec)
-		northM := radiusM*(1-math.Cos(angle)) + wanderM*math.Sin(float64(second)/7)
-		eastM := radiusM*math.Sin(angle) + wanderM*math.Sin(float64(second)/11)
+		northM := radiusM*(1-math.Cos(angle)) + noiseM*math.Sin(float64(second)/7)
+		eastM := radiusM*math.Sin(angle) + noiseM*math.Sin(float64(second)/11)
 		offsets = append(offsets, second*1000)
 		latitudes = append(latitudes, roundCoordinate(r.Latitude+northM/metersPerDegree))
 		longitudes = append(longitudes, roundCoordinate(r.Longitude+eastM/metersPerDegree/math.Cos(r.Latitude*math.Pi/180)))
