@@ -5024,6 +5024,7 @@ components:
         - durationSec
         - runDurationSec
         - distanceM
+        - setCount
         - xpEarned
         - cellCounts
       properties:
@@ -5060,6 +5061,9 @@ components:
           description: The part of durationSec in run blocks.
         distanceM:
           type: integer
+        setCount:
+          type: integer
+          description: Finished strength sets.
         paceSecPerKm:
           type: number
           format: double

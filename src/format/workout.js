@@ -2,11 +2,13 @@ import { i18n } from '../i18n';
 import { formatSessionType } from './session';
 
 /**
- * Returns the name of a workout's type, such as "Long run" or "Treadmill run".
- * @param {{type?: string, source: string}} workout
+ * Returns the name of a workout's type, such as "Treadmill run" or "Easy run + strength".
+ * @param {{type?: string, source: string, setCount?: number}} workout
  */
-export function formatWorkoutType({ type = 'freeRun', source }) {
-  return type === 'freeRun' ? i18n.t(`workout:unplanned.${source}`) : formatSessionType(type);
+export function formatWorkoutType({ type = 'freeRun', source, setCount }) {
+  const title =
+    type === 'freeRun' ? i18n.t(`workout:unplanned.${source}`) : formatSessionType(type);
+  return setCount > 0 && source !== 'none' ? i18n.t('session:withStrength', { title }) : title;
 }
 
 /**

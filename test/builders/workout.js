@@ -74,6 +74,7 @@ export function buildWorkout(overrides) {
     durationSec: 2530,
     runDurationSec: 2530,
     distanceM: 6940,
+    setCount: 0,
     xpEarned: 69,
     calories: 472,
     isCaloriesEstimated: true,

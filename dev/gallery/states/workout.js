@@ -74,6 +74,7 @@ const hybridRun = buildWorkout({
     { ...buildExerciseBlock('mobility', 'coolDown', 60, 240), verdict: 'skipped' },
   ],
   sets,
+  setCount: 8,
 });
 const strengthRoutine = buildWorkout({
   source: 'none',
@@ -88,6 +89,7 @@ const strengthRoutine = buildWorkout({
     buildExerciseBlock('strength', 'main', 970, 900),
   ],
   sets,
+  setCount: 8,
 });
 const treadmillRun = buildWorkout({ source: 'treadmill', distanceM: 7000, xpEarned: 70 });
 const watchRun = buildWorkout({ source: 'watch', avgHr: 149, maxHr: 171, steps: 7040 });

@@ -288,6 +288,7 @@ components:
         - durationSec
         - runDurationSec
         - distanceM
+        - setCount
         - xpEarned
         - cellCounts
       properties:
@@ -304,6 +305,7 @@ components:
         durationSec: { type: integer, description: Pauses excluded. }
         runDurationSec: { type: integer, description: The part of durationSec in run blocks. }
         distanceM: { type: integer }
+        setCount: { type: integer, description: Finished strength sets. }
         paceSecPerKm: { type: number, format: double }
         avgHr: { type: integer }
         xpEarned: { type: integer }

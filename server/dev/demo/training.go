@@ -12,6 +12,7 @@ import (
 	"stridehold/server/internal/planner"
 	"stridehold/server/internal/track"
 	"stridehold/server/internal/training"
+	"stridehold/server/internal/workout"
 )
 
 const (
@@ -44,7 +45,8 @@ func (s *simulation) train(ctx context.Context, trainee *runner, date time.Time)
 		trainee.masKmh += retestGainKmh
 		return s.takeTest(ctx, trainee)
 	}
-	if s.random.Float64() > attendanceRate {
+	isRecentForLogin := trainee.hasScenario() && s.today.Sub(date) < postingPeriod
+	if s.random.Float64() > attendanceRate && !isRecentForLogin {
 		return nil
 	}
 
@@ -52,6 +54,11 @@ func (s *simulation) train(ctx context.Context, trainee *runner, date time.Time)
 	stored, err := s.app.Workout.Upload(ctx, trainee.user.ID, upload)
 	if err != nil {
 		return err
+	}
+	if isRecentForLogin {
+		if _, err := s.app.Workout.SaveFeedback(ctx, trainee.user.ID, stored.ID, workout.Feedback{Effort: "aboutRight"}); err != nil {
+			return err
+		}
 	}
 	return s.shareWorkout(ctx, trainee, stored)
 }

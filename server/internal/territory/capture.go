@@ -113,6 +113,15 @@ func transferCells(tx *gorm.DB, run Run, cells []h3.Cell, now time.Time) error {
 		toInt64s(cells), run.UserID, run.RegionID, run.EndedAt, run.WorkoutID, getExpiryCutoff(now), Lifetime).Error
 }
 
+// ReleaseCells makes all of userID's cells neutral before the account is deleted. The cascade would
+// lock them in any order, and could deadlock with a rival's upload.
+func ReleaseCells(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Exec(`
+		DELETE FROM cells WHERE h3_index = ANY(ARRAY(
+			SELECT h3_index FROM cells WHERE owner_id = $1 ORDER BY h3_index FOR UPDATE
+		))`, userID).Error
+}
+
 // createCellAlerts sends each owner one copy of template, with the cells that they lost.
 func createCellAlerts(tx *gorm.DB, template alert.Event, cellsByOwner map[uuid.UUID][]h3.Cell, now time.Time) error {
 	events := make([]alert.Event, 0, len(cellsByOwner))

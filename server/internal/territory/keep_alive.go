@@ -14,7 +14,7 @@ import (
 )
 
 // maxCandidateWorkouts keeps the ranking's cost independent of the length of a user's history.
-const maxCandidateWorkouts = 100
+const maxCandidateWorkouts = 60
 
 // KeepAlive answers which outing saves a user's cells.
 type KeepAlive struct {
@@ -93,8 +93,8 @@ func listTargets(db *gorm.DB, user account.User, now time.Time) ([]Target, error
 func listPastRoutes(db *gorm.DB, userID uuid.UUID) ([]PastRoute, error) {
 	var routes []PastRoute
 	err := db.Raw(`
-		SELECT id, local_date, distance_m, cells FROM (
-			SELECT * FROM workouts WHERE user_id = $1 ORDER BY started_at DESC LIMIT $2
+		SELECT id, local_date, distance_m, jsonb_path_query_array(cells, '$[*].h3Index') AS cells FROM (
+			SELECT id, local_date, distance_m, cells, started_at FROM workouts WHERE user_id = $1 ORDER BY started_at DESC LIMIT $2
 		) AS recent
 		WHERE cells <> '[]' ORDER BY started_at DESC`,
 		userID, maxCandidateWorkouts).Scan(&routes).Error

@@ -36,7 +36,7 @@ type PastRoute struct {
 	ID        uuid.UUID
 	LocalDate time.Time
 	DistanceM int
-	Cells     []CellResult `gorm:"serializer:json"`
+	Cells     []h3.Cell `gorm:"serializer:json"`
 	// Route is an encoded polyline, loaded for the suggested route only.
 	Route string
 }
@@ -83,7 +83,7 @@ func suggest(targets []Target, routes []PastRoute, session *PlannedRun) (Suggest
 
 	origin := targets[0].H3Index
 	if len(routes) > 0 {
-		origin = routes[0].Cells[0].H3Index
+		origin = routes[0].Cells[0]
 	}
 	group, err := findNearestGroup(targets, origin)
 	return Suggestion{Kind: SuggestionNearestCells, Targets: group}, err
@@ -101,7 +101,7 @@ func findBestRoute(targets []Target, routes []PastRoute, maxDistanceM int) Sugge
 		}
 		var passedTargets []Target
 		for _, cell := range route.Cells {
-			if target, isTarget := targetsByCell[cell.H3Index]; isTarget {
+			if target, isTarget := targetsByCell[cell]; isTarget {
 				passedTargets = append(passedTargets, target)
 			}
 		}

@@ -41,11 +41,7 @@ func buildLost(cells ...h3.Cell) []Target {
 }
 
 func buildRoute(distanceM int, cells ...h3.Cell) PastRoute {
-	route := PastRoute{DistanceM: distanceM}
-	for _, cell := range cells {
-		route.Cells = append(route.Cells, CellResult{H3Index: cell})
-	}
-	return route
+	return PastRoute{DistanceM: distanceM, Cells: cells}
 }
 
 func TestSuggestRanksRoutes(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"github.com/uber/h3-go/v4"
 	"pgregory.net/rapid"
 
+	"stridehold/server/internal/account/accounttest"
 	"stridehold/server/internal/apitest"
 	"stridehold/server/internal/httpapi/generated"
 	"stridehold/server/internal/territory"
@@ -101,4 +102,29 @@ func TestConcurrentUploadsDuringDecayLoseAndDoubleNothing(t *testing.T) {
 	require.Equal(t, retakenCount, queryInteger(t, server, "SELECT count(*) FROM invasions"))
 	require.Equal(t, cellCount, queryInteger(t, server, "SELECT count(*) FROM faded_cells"))
 	require.Equal(t, cellCount, getTerritory(runners[0]).CellCount, "the latest run owns every cell")
+}
+
+func TestDeletingAnAccountDuringInvasionsFailsNeitherSide(t *testing.T) {
+	const rivalCount = 3
+	server := apitest.NewServer(t)
+	cells := server.ListCellsInLine(apitest.Lisbon, 4*rivalCount)
+	owner := server.CreateRunner()
+	owner.UploadWorkout(server.BuildRunThrough(cells))
+	server.Clock.Advance(time.Hour)
+
+	var deletionError error
+	responses := make([]*apitest.Response, rivalCount)
+	var group sync.WaitGroup
+	for index := range responses {
+		rival, run := server.CreateRunner(), server.BuildRunThrough(cells[4*index:4*index+3])
+		group.Go(func() { responses[index] = rival.PutWorkout(uuid.New(), run) })
+	}
+	group.Go(func() { deletionError = server.Account.DeleteAccount(t.Context(), owner.ID, accounttest.Password) })
+	group.Wait()
+
+	require.NoError(t, deletionError)
+	for _, response := range responses {
+		response.RequireStatus(http.StatusOK)
+	}
+	require.Equal(t, 3*rivalCount, queryInteger(t, server, "SELECT count(*) FROM cells"))
 }

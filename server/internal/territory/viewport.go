@@ -2,6 +2,8 @@ package territory
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -60,7 +62,7 @@ func (s *Service) GetViewport(ctx context.Context, userID uuid.UUID, bounds Boun
 	return viewport, err
 }
 
-func listViewportCells(db *gorm.DB, userID uuid.UUID, bounds Bounds, now time.Time) ([]ViewportCell, error) {
+func listViewportCells(db *gorm.DB, userID uuid.UUID, bounds Bounds, now time.Time) (cells []ViewportCell, err error) {
 	user, err := account.FindUser(db, userID)
 	if err != nil {
 		return nil, err
@@ -69,26 +71,29 @@ func listViewportCells(db *gorm.DB, userID uuid.UUID, bounds Bounds, now time.Ti
 	if err != nil {
 		return nil, err
 	}
-	var rows []struct {
-		H3Index     h3.Cell
-		OwnActiveAt *time.Time
-	}
-	err = db.Raw(`
-		SELECT h3_index, CASE WHEN owner_id = $3 THEN last_active_at END AS own_active_at
+	// Rows are scanned directly: GORM's reflection costs more than the query for thousands of cells.
+	rows, err := db.Raw(`
+		SELECT h3_index, CASE WHEN owner_id = $3 THEN last_active_at END
 		FROM `+selectCellsInRanges("$1", "$2")+` WHERE last_active_at > $4`,
-		firstIndexes, lastIndexes, userID, getExpiryCutoff(now)).Scan(&rows).Error
+		firstIndexes, lastIndexes, userID, getExpiryCutoff(now)).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("list viewport cells: %w", err)
 	}
+	defer func() { err = errors.Join(err, rows.Close()) }()
 
-	cells := make([]ViewportCell, len(rows))
-	for position, row := range rows {
-		cells[position].H3Index = row.H3Index
-		if row.OwnActiveAt != nil {
-			cells[position].OwnExpiry = new(getExpiry(ownedCell{LastActiveAt: *row.OwnActiveAt}, user, now))
+	var index int64
+	var ownActiveAt sql.NullTime
+	for rows.Next() {
+		if err := rows.Scan(&index, &ownActiveAt); err != nil {
+			return nil, err
 		}
+		cell := ViewportCell{H3Index: h3.Cell(index)}
+		if ownActiveAt.Valid {
+			cell.OwnExpiry = new(getExpiry(ownedCell{LastActiveAt: ownActiveAt.Time}, user, now))
+		}
+		cells = append(cells, cell)
 	}
-	return cells, nil
+	return cells, rows.Err()
 }
 
 func listAggregates(db *gorm.DB, userID uuid.UUID, bounds Bounds, resolution int, now time.Time) ([]Aggregate, error) {

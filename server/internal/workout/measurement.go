@@ -12,9 +12,10 @@ import (
 )
 
 const (
-	metersPerMile   = 1609.344
-	zoneSegmentM    = 100
-	maxMeanSpeedKmh = 30
+	metersPerMile     = 1609.344
+	zoneSegmentM      = 100
+	maxMeanSpeedKmh   = 30
+	speedAllowanceSec = 60
 )
 
 // The types of a workout without a session.
@@ -97,8 +98,10 @@ func (m *measurement) addRecording(recording *track.Track, hasMockedFixes bool, 
 	workout := &m.workout
 	m.route = recording.Route()
 	workout.Route = m.route.Encode()
-	workout.DistanceM = roundToInt(recording.DistanceM())
-	if recording.ExceedsSpeedLimit() {
+	workout.DistanceM = roundToInt(min(recording.DistanceM(), maxDistanceM))
+	// The mean catches a series of fast stretches that each stay within the track's 60 s.
+	maxPlausibleM := min(maxMeanSpeedKmh/3.6*float64(workout.RunDurationSec+speedAllowanceSec), maxDistanceM)
+	if recording.ExceedsSpeedLimit() || recording.DistanceM() > maxPlausibleM {
 		workout.Status = StatusInvalid
 		return
 	}

@@ -127,6 +127,15 @@ func TestTwoMinutesAtFortyKmhAreKeptAsInvalidAndEarnNothing(t *testing.T) {
 	require.Len(t, listWorkouts(runner), 1)
 }
 
+func TestDriveThatStopsEveryMinuteIsInvalid(t *testing.T) {
+	server := apitest.NewServer(t)
+	drive, stop := apitest.Leg{DurationSec: 45, SpeedKmh: 70}, apitest.Leg{DurationSec: 15}
+
+	workout := server.CreateRunner().UploadWorkout(server.BuildStraightRun(drive, stop, drive, stop, drive, stop, drive))
+
+	require.Equal(t, generated.WorkoutStatusInvalid, workout.Status)
+}
+
 func TestTreadmillRunEarnsXPAndCapturesNothing(t *testing.T) {
 	server := apitest.NewServer(t)
 	run := server.BuildReportedRun(generated.WorkoutSourceTreadmill, 5050, 30*time.Minute)

@@ -21,6 +21,12 @@ test('a row shows the figures and the new cells of its workout', async () => {
   expect(screen.getByText('+10 cells')).toBeOnTheScreen();
 });
 
+test('a run with sets is named as a hybrid', async () => {
+  await renderHistory([buildWorkout({ type: 'easy', setCount: 8 })]);
+
+  expect(await screen.findByText('Easy run + strength')).toBeOnTheScreen();
+});
+
 test('a row opens its summary', async () => {
   const { destinations } = await renderHistory([buildWorkout()]);
 

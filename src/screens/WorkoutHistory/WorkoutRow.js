@@ -59,10 +59,10 @@ function Remark({ workout, status }) {
   ) : null;
 }
 
-function formatFigures({ distanceM, durationSec, runDurationSec }, units) {
+function formatFigures({ distanceM, durationSec, runDurationSec, setCount }, units, t) {
   const time = formatClock(durationSec);
   if (distanceM === 0) {
-    return time;
+    return setCount > 0 ? `${time} · ${t('history.sets', { count: setCount })}` : time;
   }
   const pace = `${units.formatAveragePace(runDurationSec, distanceM)} ${units.paceUnit}`;
   return [units.formatDistanceWithUnit(distanceM, 2), time, pace].join(' · ');
@@ -70,6 +70,7 @@ function formatFigures({ distanceM, durationSec, runDurationSec }, units) {
 
 /** `status` is the workout's, or that of its upload while it is on the phone. */
 export const WorkoutRow = memo(function WorkoutRow({ workout, status }) {
+  const { t } = useTranslation('workout');
   const navigation = useNavigation();
   const units = useUnits();
   const styles = useStyles();
@@ -88,7 +89,7 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, status }) {
           <Remark workout={workout} status={status} />
         </View>
         <Text variant="bodyStrong">{formatWorkoutType(workout)}</Text>
-        <Text variant="caption">{formatFigures(workout, units)}</Text>
+        <Text variant="caption">{formatFigures(workout, units, t)}</Text>
       </View>
     </Card>
   );
