@@ -2,15 +2,17 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PainFields } from '../../components/PainFields';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { useSaveWorkoutFeedbackMutation } from '../../data/api/workout';
 import { createThemedStyles, useTheme } from '../../theme';
-import { PainSheet } from './PainSheet';
 
 const EFFORTS = ['tooEasy', 'aboutRight', 'tooHard'];
 
@@ -80,14 +82,14 @@ export function FeedbackCard({ workout }) {
           message={t(`feedback.${advice.key}.message`)}
         />
       ) : null}
-      <PainSheet
+      <Sheet
         isVisible={painDraft !== null}
-        feedback={painDraft ?? feedback}
-        isSaving={isLoading}
-        onChange={setPainDraft}
-        onSave={() => handleSave(painDraft)}
+        title={t('feedback.painQuestion')}
         onClose={() => setPainDraft(null)}
-      />
+      >
+        <PainFields answers={painDraft ?? feedback} onChange={setPainDraft} />
+        <Button title={t('save')} isLoading={isLoading} onPress={() => handleSave(painDraft)} />
+      </Sheet>
     </>
   );
 }

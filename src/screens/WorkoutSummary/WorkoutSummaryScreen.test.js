@@ -169,7 +169,7 @@ describe('feedback', () => {
 
     fireEvent(await screen.findByLabelText(/chest pain/), 'valueChange', true);
 
-    expect(screen.getByText(/call your emergency number/)).toBeOnTheScreen();
+    expect(screen.getByText(/Call your emergency number/)).toBeOnTheScreen();
   });
 });
 
