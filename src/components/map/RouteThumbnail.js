@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { createThemedStyles, InkTheme, useTheme } from '../../theme';
-import { getNeutralStyle, groupCellsByStyle } from './cellShapes';
-import { decodeRoute, getCellBoundary, getInsetBoundary, listGridCells } from './geometry';
-import { fitCamera, getBounds, projectCoordinate, toPathData } from './projection';
+import { groupCellsByStyle } from './cellShapes';
+import { decodeRoute, getCellBoundary, getInsetBoundary } from './geometry';
+import { buildGridPath } from './gridPath';
+import { fitCamera, projectCoordinate, toPathData } from './projection';
 import { ShapePath } from './ShapePath';
 import { useLayoutSize } from './useLayoutSize';
 
 const SMALL_SIZE = 100;
 const MAX_ZOOM = 15;
-const GRID_MARGIN = 50;
 
 const Drawing = memo(function Drawing({ route, cells = [], width, height }) {
   const { colors } = useTheme();
@@ -27,11 +27,6 @@ const Drawing = memo(function Drawing({ route, cells = [], width, height }) {
   const isSmall = Math.min(width, height) < SMALL_SIZE;
   const frame = { width, height, top: 0, bottom: 0 };
   const camera = fitCamera(outline, frame, { margin: isSmall ? 6 : 12, maxZoom: MAX_ZOOM });
-  const gridCells = listGridCells(camera, getBounds(camera, frame, GRID_MARGIN));
-  const groups = [
-    { key: 'neutral', h3Indexes: gridCells, style: getNeutralStyle(colors) },
-    ...groupCellsByStyle(mapCells, colors),
-  ];
   const end = coordinates.length > 0 ? projectCoordinate(coordinates.at(-1), camera) : null;
 
   return (
@@ -41,14 +36,14 @@ const Drawing = memo(function Drawing({ route, cells = [], width, height }) {
       viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
       style={StyleSheet.absoluteFill}
     >
-      {groups.map(({ key, h3Indexes, style }) => (
+      <ShapePath
+        pathData={buildGridPath(camera, frame)}
+        appearance={{ strokeColor: colors.cells.neutral, strokeWidth: 1 }}
+      />
+      {groupCellsByStyle(mapCells, colors).map(({ key, h3Indexes, style }) => (
         <ShapePath
           key={key}
-          pathData={toPathData(
-            h3Indexes.map(key === 'neutral' ? getCellBoundary : getInsetBoundary),
-            camera,
-            true,
-          )}
+          pathData={toPathData(h3Indexes.map(getInsetBoundary), camera, true)}
           appearance={style}
           scale={isSmall ? 2 : 1}
         />
@@ -106,6 +101,10 @@ export function RouteThumbnail({ route, cells, width, height, label, style }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
-  thumbnail: { overflow: 'hidden', borderRadius: radii.row, backgroundColor: colors.map.ground },
+const useStyles = createThemedStyles(({ colors, isDark, radii }) => ({
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: radii.row,
+    backgroundColor: isDark ? colors.page : colors.map.ground,
+  },
 }));

@@ -56,7 +56,7 @@ export function getCellStyle({ state, daysLeft }, colors) {
   }
 }
 
-export function getNeutralStyle(colors) {
+function getNeutralStyle(colors) {
   return { fillColor: 'transparent', strokeColor: colors.cells.neutral, strokeWidth: 0.6 };
 }
 
