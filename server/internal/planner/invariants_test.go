@@ -16,8 +16,9 @@ import (
 var historyCount = flag.Uint64("histories", 60, "number of random 24-month histories to check")
 
 // rareSeeds reach cases that a small sample misses: a layout change beside an
-// optional walk, and a taper or return that starts within a plan week.
-var rareSeeds = []uint64{203, 1332, 2656, 2723, 6770}
+// optional walk, a taper or return that starts within a plan week, and a race
+// just after run-walk.
+var rareSeeds = []uint64{203, 1332, 2656, 2723, 3237, 4952, 6770}
 
 // invariants return nil if a generation satisfies them.
 var invariants = []struct {

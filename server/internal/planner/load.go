@@ -103,7 +103,7 @@ func (g *generator) findPeakWeekMin() int {
 	if peakSec == 0 {
 		peakSec = g.weeklyRunSec
 	}
-	return min(peakSec, applyPercent(g.weeklyRunSec, peakWeekPercent)) / secPerMin
+	return max(minWeeklyRunMin, min(peakSec, applyPercent(g.weeklyRunSec, peakWeekPercent))/secPerMin)
 }
 
 // countWeeksToTaper returns 0 in the last week before the taper, and less within it.

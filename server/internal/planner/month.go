@@ -112,11 +112,20 @@ func newGenerator(input MonthInput) *generator {
 		g.optionalDays = g.layout.chooseOptionalDays(g.layout.chosen, 1)
 	}
 
-	_, isReturning := findReturnPercent(input.Pauses, g.RaceDate)
-	g.isRaceScheduled = !g.RaceDate.IsZero() && g.distance != "" && g.distance == g.TargetDistance &&
-		g.masKmh > 0 && (!g.isRunWalk || g.distance == Distance5K) &&
-		!isReturning && !isPaused(input.Pauses, g.RaceDate)
+	g.isRaceScheduled = g.allowsRace()
 	return g
+}
+
+// allowsRace reports whether the plan can taper for the runner's race and include it.
+func (g *generator) allowsRace() bool {
+	if g.RaceDate.IsZero() || g.distance == "" || g.distance != g.TargetDistance || g.masKmh == 0 {
+		return false
+	}
+	// A runner who leaves run-walk at an anniversary may already be within the taper.
+	taperRecords := selectPrecedingRecords(g.records, g.RaceDate, daysPerWeek*len(raceRules[g.distance].taperPercents))
+	hasRunWalk := g.isRunWalk || slices.ContainsFunc(taperRecords, func(record Record) bool { return record.Type == TypeRunWalk })
+	_, isReturning := findReturnPercent(g.input.Pauses, g.RaceDate)
+	return (!hasRunWalk || g.distance == Distance5K) && !isReturning && !isPaused(g.input.Pauses, g.RaceDate)
 }
 
 func (g *generator) newPlanWeek(index int, previous weekMinutes) planWeek {

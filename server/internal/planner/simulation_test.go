@@ -216,7 +216,9 @@ func (g generation) isOrdinary(firstDate time.Time, dayCount int) bool {
 	}) || slices.ContainsFunc(g.input.History, func(record planner.Record) bool {
 		return record.Type == planner.TypeRace && countDays(record.Date, firstDate) <= 21
 	})
-	return !g.isInterrupted(firstDate, dayCount) && !followsOtherDays && !followsBreak && !slices.ContainsFunc(nearby, func(session planner.Session) bool {
+	daysToRace := countDays(firstDate, g.input.Runner.RaceDate)
+	endsInRaceWeek := daysToRace >= 0 && daysToRace < dayCount+6
+	return !g.isInterrupted(firstDate, dayCount) && !followsOtherDays && !followsBreak && !endsInRaceWeek && !slices.ContainsFunc(nearby, func(session planner.Session) bool {
 		return hasReason(session.Reasons, planner.ReasonTaper, planner.ReasonReturnWeek, planner.ReasonEasedWeek,
 			planner.ReasonRaceRecovery, planner.ReasonHardDaysSpaced)
 	})
