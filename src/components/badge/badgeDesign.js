@@ -85,6 +85,6 @@ export function getBadgeDesign({ category, month }) {
     motif: MOTIF_NAMES[monthIndex % MOTIF_NAMES.length],
     sectorCount: 10 + 2 * (monthIndex % 5),
   };
-  const hueSpread = [12, -18, -8][(monthIndex + year) % 3];
+  const hueSpread = [12, -18, -8][monthIndex % 3];
   return { patternPath: buildPatternPath(pattern), hueSpread };
 }
