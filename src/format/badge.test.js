@@ -3,7 +3,10 @@ import { formatBadgeCriteria, formatBadgeStatus } from './badge';
 import { createUnits } from './units';
 
 const metric = createUnits('metric');
-const fiveKmBadge = buildBadge({ month: undefined, criteria: { metric: 'longestRunM', target: 5000 } });
+const fiveKmBadge = buildBadge({
+  month: undefined,
+  criteria: { metric: 'longestRunM', target: 5000 },
+});
 
 test('a monthly badge names its month', () => {
   expect(formatBadgeCriteria(buildBadge(), metric)).toBe('12 workouts in January 2027');

@@ -184,7 +184,6 @@ export function buildRankingEntries(rows) {
 export function buildRanking({ season, standing, ...overrides } = {}) {
   return {
     season: {
-      id: buildId(800),
       regionName: 'Lisboa',
       month: '2027-01',
       endsAt: '2027-02-01T00:00:00Z',
@@ -219,7 +218,6 @@ export function buildRanking({ season, standing, ...overrides } = {}) {
 
 export function buildPastSeason(overrides) {
   return {
-    id: buildId(801),
     regionName: 'Lisboa',
     month: '2026-12',
     points: 1260,

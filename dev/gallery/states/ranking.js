@@ -1,5 +1,4 @@
 import {
-  buildId,
   buildPastSeason,
   buildRanking,
   buildRankingEntries,
@@ -16,22 +15,19 @@ const friendsRanking = buildRanking({
   ]),
 });
 const pastRanking = buildRanking({
-  season: { id: buildId(801), month: '2026-12', daysLeft: 0 },
+  season: { month: '2026-12', daysLeft: 0 },
   standing: { runner: VIEWER, rank: 12, points: 615, cellCount: 47 },
 });
 
 export const defaultRecords = {
   'GET /ranking': ({ params }) => {
-    if (params.seasonId) {
+    if (params.month) {
       return pastRanking;
     }
     return params.scope === 'friends' ? friendsRanking : buildRanking();
   },
   'GET /seasons': {
-    items: [
-      buildPastSeason({ rank: 12, points: 615 }),
-      buildPastSeason({ id: buildId(802), month: '2026-11' }),
-    ],
+    items: [buildPastSeason({ rank: 12, points: 615 }), buildPastSeason({ month: '2026-11' })],
   },
 };
 
@@ -44,7 +40,7 @@ export const states = [
     records: { 'GET /seasons': { items: [] } },
     play: ({ pressControl }) => pressControl('Past seasons'),
   },
-  { name: 'ranking-past', params: { seasonId: buildId(801) } },
+  { name: 'ranking-past', params: { month: '2026-12' } },
   {
     name: 'ranking-empty',
     records: {

@@ -6,10 +6,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: seasonId
+        - name: month
           in: query
-          description: A season that the viewer took part in. Defaults to the current season.
-          schema: { type: string, format: uuid }
+          description: The YYYY-MM of a season in which the viewer scored. Defaults to the current one.
+          schema: { type: string, maxLength: 7, pattern: '^\d{4}-\d{2}$' }
         - name: scope
           in: query
           schema: { $ref: '#/components/schemas/RankingScope' }
@@ -42,9 +42,8 @@ components:
       enum: [region, friends]
     Season:
       type: object
-      required: [id, regionName, month, endsAt, daysLeft]
+      required: [regionName, month, endsAt, daysLeft]
       properties:
-        id: { type: string, format: uuid }
         regionName: { type: string }
         month: { type: string, description: YYYY-MM in the time zone of the region. }
         endsAt: { type: string, format: date-time }
@@ -83,9 +82,8 @@ components:
         nextCursor: { type: string }
     PastSeason:
       type: object
-      required: [id, regionName, month, points]
+      required: [regionName, month, points]
       properties:
-        id: { type: string, format: uuid }
         regionName: { type: string }
         month: { type: string }
         points: { type: integer }

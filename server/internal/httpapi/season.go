@@ -11,7 +11,7 @@ import (
 // GetRanking returns a page of a ranking with the caller's standing.
 func (h *Handlers) GetRanking(ctx context.Context, request generated.GetRankingRequestObject) (generated.GetRankingResponseObject, error) {
 	ranking, err := h.Season.GetRanking(ctx, getUserID(ctx), season.RankingRequest{
-		SeasonID:      request.Params.SeasonID,
+		Month:         valueOrZero(request.Params.Month),
 		IsFriendsOnly: valueOrZero(request.Params.Scope) == generated.RankingScopeFriends,
 		Page:          database.NewPageRequest(request.Params.Cursor, request.Params.Limit),
 	})
@@ -20,7 +20,6 @@ func (h *Handlers) GetRanking(ctx context.Context, request generated.GetRankingR
 	}
 	return generated.GetRanking200JSONResponse{
 		Season: generated.Season{
-			ID:         ranking.Season.ID,
 			RegionName: ranking.Season.Region.Name,
 			Month:      ranking.Season.Month,
 			EndsAt:     ranking.Season.EndsAt.UTC(),
@@ -65,7 +64,6 @@ func toRankingEntry(entry season.Entry) generated.RankingEntry {
 
 func toPastSeason(result season.PastSeason) generated.PastSeason {
 	return generated.PastSeason{
-		ID:         result.ID,
 		RegionName: result.RegionName,
 		Month:      result.Month,
 		Points:     result.Points,

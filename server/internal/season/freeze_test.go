@@ -112,7 +112,7 @@ func TestLateUploadChangesNoRanking(t *testing.T) {
 	isCounted := f.addPoints(rui, 500, lisbonJanuaryEnd.Add(-time.Hour))
 
 	assert.False(t, isCounted)
-	january := getRanking(rui, "seasonId="+listPastSeasons(rui)[0].ID.String())
+	january := getRanking(rui, "month=2027-01")
 	assert.Equal(t, []string{"1 Ana 20", "2 Rui 10"}, formatEntries(january))
 	assert.Empty(t, getRanking(rui, "").Items)
 }
@@ -145,7 +145,7 @@ func TestFrozenRanksOutlastAnAccountDeletion(t *testing.T) {
 
 	require.NoError(t, f.DB.Delete(&runners[0].User).Error)
 
-	january := getRanking(runners[1], "seasonId="+listPastSeasons(runners[1])[0].ID.String())
+	january := getRanking(runners[1], "month=2027-01")
 	assert.Equal(t, []string{"2 Rank2 10"}, formatEntries(january))
 	assert.Equal(t, new(2), january.Standing.Rank)
 }

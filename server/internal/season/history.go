@@ -10,7 +10,6 @@ import (
 
 // PastSeason is a user's result in a season that has ended.
 type PastSeason struct {
-	ID         uuid.UUID
 	RegionName string
 	Month      string
 	Points     int
@@ -28,7 +27,7 @@ func (s *Service) ListPastSeasons(
 	}
 	var seasons []PastSeason
 	err = s.db.WithContext(ctx).Raw(`
-		SELECT seasons.id, regions.name AS region_name, entry.month, entry.points, entry.rank
+		SELECT regions.name AS region_name, entry.month, entry.points, entry.rank
 		FROM ranking_entries AS entry
 		JOIN seasons ON seasons.id = entry.season_id
 		JOIN regions ON regions.id = seasons.region_id

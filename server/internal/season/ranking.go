@@ -21,8 +21,8 @@ const entryOrder = "entry.points DESC, entry.reached_at, entry.sequence_number"
 
 // RankingRequest selects a page of a ranking.
 type RankingRequest struct {
-	// SeasonID is nil for the viewer's current season.
-	SeasonID *uuid.UUID
+	// Month is YYYY-MM, or empty for the viewer's current season.
+	Month string
 	// IsFriendsOnly ranks the viewer and their friends, whatever their regions.
 	IsFriendsOnly bool
 	Page          database.PageRequest
@@ -82,7 +82,7 @@ func (s *Service) GetRanking(ctx context.Context, viewerID uuid.UUID, request Ra
 		if err != nil {
 			return err
 		}
-		if ranking.Season, err = findRequestedSeason(tx, viewer, request.SeasonID, now); err != nil {
+		if ranking.Season, err = findRequestedSeason(tx, viewer, request.Month, now); err != nil {
 			return err
 		}
 		ranking.DaysLeft = ranking.Season.CountDaysLeft(now)
@@ -96,9 +96,9 @@ func (s *Service) GetRanking(ctx context.Context, viewerID uuid.UUID, request Ra
 	return ranking, err
 }
 
-func findRequestedSeason(tx *gorm.DB, viewer account.User, seasonID *uuid.UUID, now time.Time) (Season, error) {
+func findRequestedSeason(tx *gorm.DB, viewer account.User, month string, now time.Time) (Season, error) {
 	current, err := findUserSeason(tx, viewer, now)
-	if err != nil || seasonID == nil || *seasonID == current.ID {
+	if err != nil || month == "" || month == current.Month {
 		return current, err
 	}
 	var row struct {
@@ -107,9 +107,8 @@ func findRequestedSeason(tx *gorm.DB, viewer account.User, seasonID *uuid.UUID, 
 	}
 	err = tx.Raw(`
 		SELECT seasons.region_id, seasons.ends_at
-		FROM seasons
-		JOIN ranking_entries AS entry ON (entry.user_id, entry.month, entry.season_id) = ($1, seasons.month, seasons.id)
-		WHERE seasons.id = $2`, viewer.ID, *seasonID).Take(&row).Error
+		FROM ranking_entries AS entry JOIN seasons ON seasons.id = entry.season_id
+		WHERE entry.user_id = $1 AND entry.month = $2`, viewer.ID, month).Take(&row).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Season{}, apierror.NotFound("season")
 	}

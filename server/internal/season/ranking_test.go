@@ -126,11 +126,6 @@ func TestBlockedRunnersAreAnonymousToEachOther(t *testing.T) {
 	assert.Equal(t, []string{"1 Rui 40", "2 anonymous 30"}, formatEntries(getRanking(rui, "")))
 }
 
-func TestSeasonOfAnotherRegionIsNotFound(t *testing.T) {
-	f := newFixture(t)
-	lena := f.createScorer("Lena", 40, accounttest.WithRegion("de-berlin", "Europe/Berlin"))
-
-	response := f.CreateRunner().Get("/ranking?seasonId=" + getRanking(lena, "").Season.ID.String())
-
-	response.RequireError(http.StatusNotFound, "not_found")
+func TestPastMonthWithoutAnEntryIsNotFound(t *testing.T) {
+	newFixture(t).CreateRunner().Get("/ranking?month=2026-12").RequireError(http.StatusNotFound, "not_found")
 }

@@ -7,7 +7,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"github.com/twpayne/go-polyline"
 
 	"stridehold/server/internal/apitest"
 	"stridehold/server/internal/httpapi/generated"
@@ -26,13 +25,13 @@ func TestSharedRunOmitsBothEndsAndTheirCells(t *testing.T) {
 
 	shared := getPost(f.CreateRunner(), f.postUploadedRun(author, upload)).Workout
 
-	points, _, err := polyline.DecodeCoords([]byte(*shared.Route))
+	points, err := track.DecodeRoute(*shared.Route)
 	require.NoError(t, err)
 	for _, index := range []int{0, len(upload.Fixes.Latitude) - 1} {
 		end := track.Coordinate{Latitude: upload.Fixes.Latitude[index], Longitude: upload.Fixes.Longitude[index]}
 		for _, point := range points {
 			// The polyline rounds each coordinate by up to a metre.
-			assert.Greater(t, track.GetDistanceM(end, track.Coordinate{Latitude: point[0], Longitude: point[1]}), 198.0)
+			assert.Greater(t, track.GetDistanceM(end, point), 198.0)
 		}
 	}
 	assert.Contains(t, shared.Cells, cells[4].String())
@@ -46,7 +45,7 @@ func TestNoResponseToAFriendContainsPersonalData(t *testing.T) {
 	friend := f.createFriend(author)
 	upload := f.BuildRunThrough(f.ListCellsInLine(apitest.Lisbon, 9))
 	upload.Health = &generated.WorkoutHealth{
-		HeartRate: &generated.HeartRateSeries{OffsetMs: []int64{1000}, Bpm: []int{150}},
+		HeartRate: &generated.HeartRateSeries{OffsetMs: []int{1000}, Bpm: []int{150}},
 		Steps:     new(2400),
 	}
 	post := f.postUploadedRun(author, upload)
@@ -94,5 +93,5 @@ func TestBlockHidesEarlierAlerts(t *testing.T) {
 
 	blockRunner(author, friend)
 
-	assert.Empty(t, apitest.Decode[generated.AlertList](author.Get("/alerts")).Items)
+	assert.Empty(t, apitest.Decode[generated.AlertPage](author.Get("/alerts")).Items)
 }

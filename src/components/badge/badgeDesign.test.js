@@ -12,7 +12,10 @@ test('each month of eight years has a design of its own', () => {
 });
 
 test('every emblem of the catalogue has an icon of its own', () => {
-  const catalogue = readFileSync(require.resolve('../../../server/migrations/0052_badge_catalogue.sql'), 'utf8');
+  const catalogue = readFileSync(
+    require.resolve('../../../server/migrations/0052_badge_catalogue.sql'),
+    'utf8',
+  );
   const names = [...catalogue.matchAll(/'([a-z-]+)', \d+, (?:NULL|\d+)\)/g)].map(match => match[1]);
 
   const icons = new Set([...names, 'unknown'].map(getEmblem));

@@ -6,11 +6,16 @@ import { BadgeUnlockBanner } from './BadgeUnlockBanner';
 import { BadgeUnlockScreen } from './BadgeUnlockScreen';
 
 const frostRunner = buildEarnedProgress(buildBadge(), { isUnseen: true });
-const freshTracks = buildEarnedProgress(buildBadge({ code: 'fresh-tracks', title: 'Fresh Tracks', hue: 190 }), { isUnseen: true });
+const freshTracks = buildEarnedProgress(
+  buildBadge({ code: 'fresh-tracks', title: 'Fresh Tracks', hue: 190 }),
+  { isUnseen: true },
+);
 
 describe('the banner', () => {
   async function renderBannerAndUnlock() {
-    const environment = await renderScreen(BadgeUnlockBanner, { records: { 'GET /badges': buildBadgeList([freshTracks]) } });
+    const environment = await renderScreen(BadgeUnlockBanner, {
+      records: { 'GET /badges': buildBadgeList([freshTracks]) },
+    });
     const { api, store } = environment;
     await act(() => Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk())));
     api.setRecord('GET /badges', buildBadgeList([freshTracks, frostRunner]));
@@ -47,7 +52,10 @@ describe('the banner', () => {
 describe('the screen', () => {
   function renderUnlock() {
     return renderScreen(BadgeUnlockScreen, {
-      records: { 'GET /badges': buildBadgeList([frostRunner, freshTracks]), 'POST /badges/seen': null },
+      records: {
+        'GET /badges': buildBadgeList([frostRunner, freshTracks]),
+        'POST /badges/seen': null,
+      },
     });
   }
 
@@ -67,6 +75,9 @@ describe('the screen', () => {
 
     await waitFor(() => expect(api.getRequests('POST /badges/seen')).toHaveLength(1));
 
-    expect(api.getRequests('POST /badges/seen')[0].body.awardIds).toEqual([frostRunner.badge.award.id, freshTracks.badge.award.id]);
+    expect(api.getRequests('POST /badges/seen')[0].body.awardIds).toEqual([
+      frostRunner.badge.award.id,
+      freshTracks.badge.award.id,
+    ]);
   });
 });

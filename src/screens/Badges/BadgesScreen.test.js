@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  buildBadge, buildBadgeList, buildEarnedProgress, buildLockedProgress, buildOwnPost, buildPostDraft,
+  buildBadge,
+  buildBadgeList,
+  buildEarnedProgress,
+  buildLockedProgress,
+  buildOwnPost,
+  buildPostDraft,
 } from '../../../test/builders/community';
 import { renderScreen } from '../../../test/renderScreen';
 import { BadgesScreen } from './BadgesScreen';
@@ -10,7 +15,9 @@ async function pressButton(name) {
 }
 
 function renderBadges(items, records) {
-  return renderScreen(BadgesScreen, { records: { 'GET /badges': buildBadgeList(items), ...records } });
+  return renderScreen(BadgesScreen, {
+    records: { 'GET /badges': buildBadgeList(items), ...records },
+  });
 }
 
 test('shows the progress of a locked badge, which cannot be shared', async () => {
@@ -23,7 +30,10 @@ test('shows the progress of a locked badge, which cannot be shared', async () =>
 });
 
 test('keeps last year’s edition apart from this month’s', async () => {
-  await renderBadges([buildLockedProgress(buildBadge(), 0), buildEarnedProgress(buildBadge({ month: '2026-01' }))]);
+  await renderBadges([
+    buildLockedProgress(buildBadge(), 0),
+    buildEarnedProgress(buildBadge({ month: '2026-01' })),
+  ]);
 
   await screen.findByRole('heading', { name: 'From past months' });
 
@@ -43,11 +53,16 @@ test('posts an earned badge to the feed', async () => {
   await pressButton('Post');
 
   await screen.findByText('Posted to your feed');
-  expect(api.getRequests('PUT /posts')[0].body).toMatchObject({ subject: 'badge', subjectId: earned.badge.award.id });
+  expect(api.getRequests('PUT /posts')[0].body).toMatchObject({
+    subject: 'badge',
+    subjectId: earned.badge.award.id,
+  });
 });
 
 test('offers to reveal unseen badges', async () => {
-  const { destinations } = await renderBadges([buildEarnedProgress(buildBadge(), { isUnseen: true })]);
+  const { destinations } = await renderBadges([
+    buildEarnedProgress(buildBadge(), { isUnseen: true }),
+  ]);
 
   await pressButton('You have a new badge');
 

@@ -30,9 +30,8 @@ export function FeedScreen({ navigation, route }) {
 
   function showView(nextView) {
     navigation.setParams({ view: nextView });
-    if (nextView === 'friends') {
-      friendQuery.refetch();
-    }
+    // The list opens at its top, so only its first page needs fetching again.
+    (nextView === 'friends' ? friendQuery : feedQuery).refetch({ refetchCachedPages: false });
   }
 
   const header = (

@@ -15,7 +15,11 @@ async function pressButton(name) {
 
 function renderFeed(records) {
   return renderScreen(FeedScreen, {
-    records: { 'GET /feed': { items: [buildPost()] }, 'GET /friends': buildFriendList([]), ...records },
+    records: {
+      'GET /feed': { items: [buildPost()] },
+      'GET /friends': buildFriendList([]),
+      ...records,
+    },
   });
 }
 
@@ -59,7 +63,9 @@ test('opens a post from its comment button', async () => {
 test('loads the next page at the end of the list', async () => {
   await renderFeed({
     'GET /feed': ({ params }) =>
-      params.cursor === 'second' ? { items: buildNumberedPosts(1, 2) } : { items: buildNumberedPosts(1), nextCursor: 'second' },
+      params.cursor === 'second'
+        ? { items: buildNumberedPosts(1, 2) }
+        : { items: buildNumberedPosts(1), nextCursor: 'second' },
   });
   await screen.findByText('Post 1');
 
@@ -80,7 +86,11 @@ test('mounts only the posts near the screen out of 1,000', async () => {
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: VIEWPORT } });
   fireEvent(scrollView, 'contentSizeChange', contentSize.width, contentSize.height);
   fireEvent.scroll(scrollView, {
-    nativeEvent: { contentOffset: { y: 500 * POST_HEIGHT }, contentSize, layoutMeasurement: VIEWPORT },
+    nativeEvent: {
+      contentOffset: { y: 500 * POST_HEIGHT },
+      contentSize,
+      layoutMeasurement: VIEWPORT,
+    },
   });
 
   await screen.findByText('Post 501');
@@ -114,7 +124,11 @@ test('reports a post with the chosen reason', async () => {
   await pressButton('Send report');
 
   await screen.findByText('Report sent. Thank you.');
-  expect(api.getRequests('POST /reports')[0].body).toEqual({ subject: 'post', subjectId: buildPost().id, reason: 'cheating' });
+  expect(api.getRequests('POST /reports')[0].body).toEqual({
+    subject: 'post',
+    subjectId: buildPost().id,
+    reason: 'cheating',
+  });
 });
 
 test('removes the posts of a blocked runner', async () => {
@@ -125,6 +139,6 @@ test('removes the posts of a blocked runner', async () => {
 
   await pressButton('Block');
 
-  await waitFor(() => expect(screen.queryByText(buildPost().text)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(buildPost().text)).not.toBeOnTheScreen());
   expect(api.getRequests('POST /blocks')[0].body).toEqual({ userId: buildRunner().id });
 });

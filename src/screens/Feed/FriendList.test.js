@@ -14,7 +14,12 @@ async function pressButton(name) {
 async function renderFriends(items, records) {
   const environment = await renderScreen(FeedScreen, {
     params: { view: 'friends' },
-    records: { 'GET /feed': { items: [] }, 'GET /friends': buildFriendList(items), [REMOVE_ROUTE]: null, ...records },
+    records: {
+      'GET /feed': { items: [] },
+      'GET /friends': buildFriendList(items),
+      [REMOVE_ROUTE]: null,
+      ...records,
+    },
   });
   await screen.findByText(/^(No friends yet|\d+ friends?)$/);
   return environment;
@@ -37,7 +42,9 @@ test('sends a request to a runner found by name', async () => {
 
 test('moves an accepted request to the friends', async () => {
   const friend = buildRelatedRunner('Noor', 'friend');
-  const { api } = await renderFriends([buildRelatedRunner('Noor', 'requestReceived')], { [ADD_ROUTE]: friend });
+  const { api } = await renderFriends([buildRelatedRunner('Noor', 'requestReceived')], {
+    [ADD_ROUTE]: friend,
+  });
   api.setRecord('GET /friends', buildFriendList([friend]));
 
   await pressButton('Accept Noor');
@@ -58,11 +65,15 @@ test.each([
   }
 
   await screen.findByText('Better with company');
-  expect(api.getRequests(REMOVE_ROUTE).map(request => request.path)).toEqual([`/friends/${buildRunner('Noor').id}`]);
+  expect(api.getRequests(REMOVE_ROUTE).map(request => request.path)).toEqual([
+    `/friends/${buildRunner('Noor').id}`,
+  ]);
 });
 
 test('says why a request could not be accepted', async () => {
-  await renderFriends([buildRelatedRunner('Noor', 'requestReceived')], { [ADD_ROUTE]: buildErrorRecord(404, 'not_found') });
+  await renderFriends([buildRelatedRunner('Noor', 'requestReceived')], {
+    [ADD_ROUTE]: buildErrorRecord(404, 'not_found'),
+  });
 
   await pressButton('Accept Noor');
 

@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { buildErrorRecord, PENDING } from '../../../dev/api/memoryApi';
-import { buildComment, buildId, buildOwnPost, buildPost, VIEWER } from '../../../test/builders/community';
+import {
+  buildComment,
+  buildId,
+  buildOwnPost,
+  buildPost,
+  VIEWER,
+} from '../../../test/builders/community';
 import { renderScreen } from '../../../test/renderScreen';
 import { PostScreen } from './PostScreen';
 
@@ -65,7 +71,8 @@ test('sends a failed comment again under the same id', async () => {
 test('shows a new comment once when its page arrives later', async () => {
   const laterComments = [buildComment({ id: buildId(501), text: 'Earlier' })];
   await renderPost({
-    [COMMENTS_ROUTE]: ({ params }) => (params.cursor ? { items: laterComments } : { items: [buildComment()], nextCursor: 'second' }),
+    [COMMENTS_ROUTE]: ({ params }) =>
+      params.cursor ? { items: laterComments } : { items: [buildComment()], nextCursor: 'second' },
     [CREATE_ROUTE]: ({ body }) => {
       laterComments.push(buildComment({ ...body, author: VIEWER, isOwn: true }));
       return laterComments.at(-1);
@@ -100,7 +107,10 @@ test('lets the post’s author delete another runner’s comment', async () => {
 
 test('blocks an anonymous commenter through the comment', async () => {
   const comment = buildComment({ author: undefined });
-  const { api } = await renderPost({ [COMMENTS_ROUTE]: { items: [comment] }, 'POST /blocks': null });
+  const { api } = await renderPost({
+    [COMMENTS_ROUTE]: { items: [comment] },
+    'POST /blocks': null,
+  });
   await pressButton('Options for the comment by A runner');
   await pressButton('Block this runner');
 

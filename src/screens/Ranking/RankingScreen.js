@@ -19,14 +19,14 @@ import { SeasonSheet } from './SeasonSheet';
 const PAGE_SIZE = 50;
 const SCOPES = ['region', 'friends'];
 
-/** The `seasonId` parameter selects a past season. */
+/** The `month` parameter (YYYY-MM) selects a past season. */
 export function RankingScreen({ navigation, route }) {
   const { t } = useTranslation('community');
   const styles = useStyles();
   const [scope, setScope] = useState('region');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const seasonId = route.params?.seasonId;
-  const rankingQuery = useRankingPagesInfiniteQuery({ scope, seasonId, limit: PAGE_SIZE });
+  const month = route.params?.month;
+  const rankingQuery = useRankingPagesInfiniteQuery({ scope, month, limit: PAGE_SIZE });
   useRefetchOnReturn(rankingQuery);
 
   const pages = rankingQuery.currentData?.pages ?? [];
@@ -35,8 +35,8 @@ export function RankingScreen({ navigation, route }) {
   const isFriendsOnly = scope === 'friends';
   const isFinal = ranking?.season.daysLeft === 0;
 
-  function selectSeason(id) {
-    navigation.setParams({ seasonId: id });
+  function selectSeason(selectedMonth) {
+    navigation.setParams({ month: selectedMonth });
     setIsSheetOpen(false);
   }
 
@@ -84,7 +84,7 @@ export function RankingScreen({ navigation, route }) {
       />
       {isSheetOpen ? (
         <SeasonSheet
-          selectedId={seasonId}
+          selectedMonth={month}
           onSelect={selectSeason}
           onClose={() => setIsSheetOpen(false)}
         />

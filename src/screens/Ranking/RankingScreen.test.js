@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildPastSeason, buildRanking, buildRankingEntries, buildRunner, VIEWER } from '../../../test/builders/community';
+import {
+  buildPastSeason,
+  buildRanking,
+  buildRankingEntries,
+  buildRunner,
+  VIEWER,
+} from '../../../test/builders/community';
 import { renderScreen } from '../../../test/renderScreen';
 import { RankingScreen } from './RankingScreen';
 
@@ -27,13 +33,18 @@ test('lists an anonymous runner without a link', async () => {
 });
 
 test.each([
-  [{ rank: 12, pointsToNextRank: 26, pointsToBadge: 85 }, /26 points from number 11.*85 points from the top 10 badge/],
+  [
+    { rank: 12, pointsToNextRank: 26, pointsToBadge: 85 },
+    /26 points from number 11.*85 points from the top 10 badge/,
+  ],
   [{ rank: 11, pointsToNextRank: 1, pointsToBadge: 1 }, /You1 point from the top 10 badge/],
   [{ rank: 4, pointsToNextRank: 1200 }, /1,200 points from number 3/],
   [{ rank: 1 }, /You’re in the lead/],
   [{}, /Capture a cell to join/],
 ])('pins the standing %j', async (standing, expectedText) => {
-  await renderRanking(buildRanking({ standing: { runner: VIEWER, points: 615, cellCount: 47, ...standing } }));
+  await renderRanking(
+    buildRanking({ standing: { runner: VIEWER, points: 615, cellCount: 47, ...standing } }),
+  );
 
   expect(screen.getByRole('summary')).toHaveTextContent(expectedText);
 });
@@ -49,7 +60,7 @@ test('filters by friends', async () => {
 
 test('shows a past season as final', async () => {
   const past = buildRanking({ season: { month: '2026-12', daysLeft: 0 } });
-  await renderRanking(({ params }) => (params.seasonId === buildPastSeason().id ? past : buildRanking()));
+  await renderRanking(({ params }) => (params.month === '2026-12' ? past : buildRanking()));
   fireEvent.press(screen.getByRole('button', { name: 'Past seasons' }));
 
   fireEvent.press(await screen.findByRole('button', { name: /December 2026/ }));

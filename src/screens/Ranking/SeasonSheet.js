@@ -26,7 +26,7 @@ function SeasonList({ seasons, onSelect }) {
     <Card isList>
       {seasons.map(season => (
         <ListRow
-          key={season.id}
+          key={season.month}
           title={formatDate(season.month, 'monthYear')}
           subtitle={t('ranking.pastSeason', {
             region: season.regionName,
@@ -35,7 +35,7 @@ function SeasonList({ seasons, onSelect }) {
           value={
             season.rank ? t('ranking.pastRank', { rank: formatNumber(season.rank) }) : undefined
           }
-          onPress={() => onSelect(season.id)}
+          onPress={() => onSelect(season.month)}
         />
       ))}
     </Card>
@@ -44,10 +44,10 @@ function SeasonList({ seasons, onSelect }) {
 
 /**
  * Lists the viewer's past seasons. Mount it to open it.
- * @param {{selectedId?: string, onSelect: (id?: string) => void, onClose: () => void}} props The
- *   current season has no id.
+ * @param {{selectedMonth?: string, onSelect: (month?: string) => void, onClose: () => void}} props The
+ *   current season has no month.
  */
-export function SeasonSheet({ selectedId, onSelect, onClose }) {
+export function SeasonSheet({ selectedMonth, onSelect, onClose }) {
   const { t } = useTranslation('community');
   const seasonQuery = usePastSeasonPagesInfiniteQuery();
   return (
@@ -65,7 +65,7 @@ export function SeasonSheet({ selectedId, onSelect, onClose }) {
           onPress={() => seasonQuery.fetchNextPage()}
         />
       ) : null}
-      {selectedId ? (
+      {selectedMonth ? (
         <Button title={t('ranking.currentSeason')} onPress={() => onSelect(undefined)} />
       ) : null}
     </Sheet>

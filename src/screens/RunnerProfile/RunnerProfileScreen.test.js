@@ -1,5 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildRunner, buildRunnerProfile, buildStrangerProfile } from '../../../test/builders/community';
+import {
+  buildRunner,
+  buildRunnerProfile,
+  buildStrangerProfile,
+} from '../../../test/builders/community';
 import { renderScreen } from '../../../test/renderScreen';
 import { RunnerProfileScreen } from './RunnerProfileScreen';
 
@@ -10,7 +14,11 @@ async function pressButton(name) {
 function renderProfile(profile) {
   return renderScreen(RunnerProfileScreen, {
     params: { userId: buildRunner().id },
-    records: { 'GET /runners/{userId}': profile, 'GET /runners/{userId}/posts': { items: [] }, 'POST /blocks': null },
+    records: {
+      'GET /runners/{userId}': profile,
+      'GET /runners/{userId}/posts': { items: [] },
+      'POST /blocks': null,
+    },
   });
 }
 
