@@ -79,7 +79,10 @@ test('two runners befriend, post, like, comment and block', async ({ openPhone, 
   });
 });
 
-test('the feed and the ranking show their cached data offline', async ({ openPhone, server }) => {
+test('the feed and the ranking show their cached data after an offline restart', async ({
+  openPhone,
+  server,
+}) => {
   const runner = await server.createRunner();
   const workout = await uploadRun(server, runner);
   const body = { subject: 'workout', subjectId: workout.id, text: 'Before the tunnel' };
@@ -90,8 +93,14 @@ test('the feed and the ranking show their cached data offline', async ({ openPho
   await openTabs(page, 'Territory', 'Ranking');
   await expect(findText(page, 'You’re in the lead')).toBeVisible();
 
-  await page.evaluate(() => window.standIns.network.setOnline(false));
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('rankingPages');
 
+  await page.route(`${server.url}/**`, route => route.abort());
+  await page.reload();
+
+  await openTabs(page, 'Territory', 'Ranking');
   await expect(findText(page, /You’re offline/).last()).toBeVisible();
   await expect(findText(page, 'You’re in the lead')).toBeVisible();
   await openTabs(page, 'Feed');

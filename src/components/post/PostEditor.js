@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetPostDraftQuery, useSavePostMutation } from '../../data/api/feed';
 import { formatError } from '../../format/error';
+import { useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
@@ -18,6 +19,7 @@ const PREVIEW_ROUTE_HEIGHT = 120;
 
 function PostForm({ subject, subjectId, draft, onSaved }) {
   const { t } = useTranslation('community');
+  const { isLargeText, isNarrow } = useTheme();
   const { text, setText, clearText } = useUnsentText(`post/${subjectId}`, draft.post?.text);
   const [chosenVisibility, setVisibility] = useState();
   const [savePost, { error, isLoading }] = useSavePostMutation();
@@ -41,7 +43,6 @@ function PostForm({ subject, subjectId, draft, onSaved }) {
 
   return (
     <>
-      <SharedContent content={draft} routeHeight={PREVIEW_ROUTE_HEIGHT} />
       <TextField
         multiline
         label={t('editor.text')}
@@ -51,6 +52,9 @@ function PostForm({ subject, subjectId, draft, onSaved }) {
         error={measure.error}
         onChangeText={setText}
       />
+      {isNarrow || isLargeText ? null : (
+        <SharedContent content={draft} routeHeight={PREVIEW_ROUTE_HEIGHT} />
+      )}
       <Field label={t('editor.audience')} hint={visibilityHints.join(' ')}>
         <SegmentedControl
           label={t('editor.audience')}

@@ -39,6 +39,7 @@ function SharedBadge({ badge }) {
  *   post or a draft.
  */
 export function SharedContent({ content: { workout, badge }, routeHeight = 170 }) {
+  const styles = useStyles();
   const units = useUnits();
   if (badge) {
     return <SharedBadge badge={badge} />;
@@ -46,7 +47,12 @@ export function SharedContent({ content: { workout, badge }, routeHeight = 170 }
   return (
     <>
       {workout.route ? (
-        <RouteThumbnail route={workout.route} cells={workout.cells} height={routeHeight} />
+        <RouteThumbnail
+          route={workout.route}
+          cells={workout.cells}
+          height={routeHeight}
+          style={styles.route}
+        />
       ) : null}
       <StatRow>
         {listSharedWorkoutStats(workout, units).map(stat => (
@@ -57,7 +63,8 @@ export function SharedContent({ content: { workout, badge }, routeHeight = 170 }
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, isDark, isLargeText, spacing }) => ({
+  route: isDark ? { backgroundColor: colors.page } : {},
   badge: {
     flexDirection: isLargeText ? 'column' : 'row',
     alignItems: isLargeText ? 'flex-start' : 'center',

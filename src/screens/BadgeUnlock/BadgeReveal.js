@@ -12,7 +12,9 @@ import { getHexagonPoints } from '../../components/Hexagon';
 import { useServices } from '../../services/ServicesContext';
 import { createBadgeColors } from '../../theme/badgeColors';
 
+const MIN_SIZE = 140;
 const MAX_SIZE = 320;
+const TEXT_AND_CONTROLS_HEIGHT = 410;
 const SPRING = { duration: 900, dampingRatio: 0.55 };
 const RINGS = [
   { radius: 34, opacity: 0.5 },
@@ -51,7 +53,11 @@ export function BadgeReveal({ badge }) {
     ],
   }));
 
-  const size = Math.min(MAX_SIZE, width * 0.8, height * 0.36);
+  const size = Math.min(
+    MAX_SIZE,
+    width * 0.8,
+    Math.max(MIN_SIZE, height - TEXT_AND_CONTROLS_HEIGHT),
+  );
   const { emblem: color } = createBadgeColors(badge.hue, 0);
   return (
     <View aria-hidden style={[styles.stage, { width: size, height: size }]}>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeSummary } from '../../components/badge/BadgeSummary';
 import { BadgeArt } from '../../components/badge/BadgeArt';
+import { BadgeSummary } from '../../components/badge/BadgeSummary';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PostEditor } from '../../components/post/PostEditor';
@@ -39,8 +39,6 @@ export function BadgeSheet({ progress, onClose }) {
       <Card style={styles.card}>
         <BadgeArt isPreview={Boolean(badge.month)} badge={badge} size={148} />
         <BadgeSummary badge={badge} />
-      </Card>
-      <Card>
         <BadgeStatus progress={progress} />
       </Card>
       {badge.award ? (

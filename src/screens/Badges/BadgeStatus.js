@@ -44,8 +44,8 @@ export function BadgeStatus({ progress, isCompact = false }) {
 const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
   compact: { maxWidth: '100%', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
   wide: isLargeText
-    ? { gap: spacing.xs }
-    : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    ? { alignSelf: 'stretch', gap: spacing.xs }
+    : { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   shortBar: { width: 56 },
   longBar: { flexGrow: 1 },
 }));

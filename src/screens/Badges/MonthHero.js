@@ -34,7 +34,7 @@ export function MonthHero({ month, items, onSelect }) {
         >
           <BadgeArt isPreview badge={item.badge} size={72} />
           <View style={styles.labels}>
-            <Text variant="button">{item.badge.title}</Text>
+            <Text variant="bodyStrong">{item.badge.title}</Text>
             <Text variant="caption" color="textSecondary">
               {formatBadgeCriteria({ criteria: item.badge.criteria }, units)}
             </Text>

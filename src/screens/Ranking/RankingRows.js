@@ -40,7 +40,7 @@ function RowContent({ entry, name, children, color = 'text', secondaryColor = 't
       </Text>
       {isLargeText || isNarrow ? null : <RunnerAvatar runner={entry.runner} size={38} />}
       <View style={styles.labels}>
-        <Text variant="button" color={color} numberOfLines={1}>
+        <Text variant="bodyStrong" color={color} numberOfLines={2}>
           {name}
         </Text>
         {children}
@@ -70,8 +70,9 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst, isLast }) {
 
 /** The viewer's own row, which stays on screen. */
 export function PinnedRow({ standing, isFinal }) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
+  const gaps = listGaps(standing, isFinal).slice(0, isLargeText || isNarrow ? 1 : 2);
   return (
     <View accessible role="summary" style={[styles.row, styles.pinnedRow]}>
       <RowContent
@@ -80,8 +81,8 @@ export function PinnedRow({ standing, isFinal }) {
         color="onAccent"
         secondaryColor="onAccent"
       >
-        {listGaps(standing, isFinal).map(gap => (
-          <Text key={gap} variant={isLargeText ? 'micro' : 'caption'} color="onAccent">
+        {gaps.map(gap => (
+          <Text key={gap} variant="caption" color="onAccent">
             {gap}
           </Text>
         ))}

@@ -10,7 +10,7 @@ import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TerritoryTabs } from '../../components/TerritoryTabs';
 import { useRefetchOnReturn } from '../../components/useRefetchOnReturn';
 import { useRankingPagesInfiniteQuery } from '../../data/api/ranking';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 import { RankingPrompt } from './RankingPrompt';
 import { EntryRow, PinnedRow } from './RankingRows';
 import { PODIUM_SIZE, SeasonHero } from './SeasonHero';
@@ -22,6 +22,7 @@ const SCOPES = ['region', 'friends'];
 /** The `month` parameter (YYYY-MM) selects a past season. */
 export function RankingScreen({ navigation, route }) {
   const { t } = useTranslation('community');
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const [scope, setScope] = useState('region');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,7 +32,9 @@ export function RankingScreen({ navigation, route }) {
 
   const pages = rankingQuery.currentData?.pages ?? [];
   const ranking = pages[0];
-  const rows = pages.flatMap(page => page.items).slice(PODIUM_SIZE);
+  // Three names in large text do not fit side by side, so they join the list.
+  const hasPodium = !isLargeText;
+  const rows = pages.flatMap(page => page.items).slice(hasPodium ? PODIUM_SIZE : 0);
   const isFriendsOnly = scope === 'friends';
   const isFinal = ranking?.season.daysLeft === 0;
 
@@ -42,7 +45,9 @@ export function RankingScreen({ navigation, route }) {
 
   const header = (
     <View style={styles.header}>
-      {ranking ? <SeasonHero ranking={ranking} isFriendsOnly={isFriendsOnly} /> : null}
+      {ranking ? (
+        <SeasonHero ranking={ranking} hasPodium={hasPodium} isFriendsOnly={isFriendsOnly} />
+      ) : null}
       {ranking || rankingQuery.error ? null : (
         <Skeleton height={246} radius="hero" style={styles.heroSkeleton} />
       )}

@@ -51,7 +51,8 @@ function PodiumStep({ entry, index, medal, size }) {
       <Text
         variant="caption"
         color={entry.isViewer ? 'text' : 'textSecondary'}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
         style={styles.name}
       >
         {t('ranking.podiumName', { rank: entry.rank, name: formatEntryName(entry) })}
@@ -64,7 +65,7 @@ function PodiumStep({ entry, index, medal, size }) {
 }
 
 /** The season's name, its days left and its first three runners. */
-export function SeasonHero({ ranking: { season, items }, isFriendsOnly }) {
+export function SeasonHero({ ranking: { season, items }, isFriendsOnly, hasPodium }) {
   const { t } = useTranslation('community');
   const styles = useStyles();
   const isFinal = season.daysLeft === 0;
@@ -86,11 +87,13 @@ export function SeasonHero({ ranking: { season, items }, isFriendsOnly }) {
           tone={season.daysLeft === 1 ? 'warning' : 'neutral'}
         />
       </View>
-      <View style={styles.podium}>
-        {PODIUM.map(step => (
-          <PodiumStep key={step.medal} entry={items[step.index]} {...step} />
-        ))}
-      </View>
+      {hasPodium ? (
+        <View style={styles.podium}>
+          {PODIUM.map(step => (
+            <PodiumStep key={step.medal} entry={items[step.index]} {...step} />
+          ))}
+        </View>
+      ) : null}
     </HeroCard>
   );
 }
