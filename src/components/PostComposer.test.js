@@ -7,15 +7,12 @@ import {
   buildSharedRoute,
   buildSharedWorkout,
 } from '../../test/builders/community';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { PostComposer } from './PostComposer';
 
 const DRAFT_ROUTE = 'GET /post-drafts/{subject}/{subjectId}';
 const workoutId = buildSharedWorkout().id;
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 function renderComposer(records) {
   return renderScreen(() => <PostComposer workoutId={workoutId} />, {

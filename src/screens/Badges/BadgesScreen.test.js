@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildBadge,
   buildBadgeList,
@@ -7,12 +7,9 @@ import {
   buildOwnPost,
   buildPostDraft,
 } from '../../../test/builders/community';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { BadgesScreen } from './BadgesScreen';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderBadges(items, records) {
   return renderScreen(BadgesScreen, {

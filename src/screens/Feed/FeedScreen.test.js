@@ -2,16 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { buildErrorRecord, PENDING } from '../../../dev/api/memoryApi';
 import { buildFriendList, buildId, buildPost, buildRunner } from '../../../test/builders/community';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { FeedScreen } from './FeedScreen';
 
 const LIKE_ROUTE = 'PUT /posts/{postId}/like';
 const VIEWPORT = { width: 390, height: 800 };
 const POST_HEIGHT = 250;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderFeed(records) {
   return renderScreen(FeedScreen, {

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
 import { buildFriendList, buildRelatedRunner, buildRunner } from '../../../test/builders/community';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { FeedScreen } from './FeedScreen';
 
 const ADD_ROUTE = 'PUT /friends/{userId}';
 const REMOVE_ROUTE = 'DELETE /friends/{userId}';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderFriends(items, records) {
   const environment = await renderScreen(FeedScreen, {

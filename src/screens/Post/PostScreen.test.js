@@ -8,16 +8,13 @@ import {
   buildPost,
   VIEWER,
 } from '../../../test/builders/community';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { PostScreen } from './PostScreen';
 
 const COMMENTS_ROUTE = 'GET /posts/{postId}/comments';
 const CREATE_ROUTE = 'POST /posts/{postId}/comments';
 const rateLimited = buildErrorRecord(429, 'rate_limited');
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderPost(records) {
   return renderScreen(PostScreen, {

@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildRunner,
   buildRunnerProfile,
   buildStrangerProfile,
 } from '../../../test/builders/community';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RunnerProfileScreen } from './RunnerProfileScreen';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderProfile(profile) {
   return renderScreen(RunnerProfileScreen, {
