@@ -1283,12 +1283,13 @@ paths:
       parameters:
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
-        - name: seasonId
+        - name: month
           in: query
-          description: A season that the viewer took part in. Defaults to the current season.
+          description: The YYYY-MM of a season in which the viewer scored. Defaults to the current one.
           schema:
             type: string
-            format: uuid
+            maxLength: 7
+            pattern: ^\d{4}-\d{2}$
         - name: scope
           in: query
           schema:
@@ -3980,15 +3981,11 @@ components:
     Season:
       type: object
       required:
-        - id
         - regionName
         - month
         - endsAt
         - daysLeft
       properties:
-        id:
-          type: string
-          format: uuid
         regionName:
           type: string
         month:
@@ -4061,14 +4058,10 @@ components:
     PastSeason:
       type: object
       required:
-        - id
         - regionName
         - month
         - points
       properties:
-        id:
-          type: string
-          format: uuid
         regionName:
           type: string
         month:

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildPastSeason,
   buildRanking,
@@ -9,7 +10,8 @@ import {
 import { renderScreen } from '../../../test/renderScreen';
 import { RankingScreen } from './RankingScreen';
 
-async function renderRanking(ranking = buildRanking()) {
+async function renderRanking(ranking = buildRanking(), fontScale = 1) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale } });
   const environment = await renderScreen(RankingScreen, {
     records: { 'GET /ranking': ranking, 'GET /seasons': { items: [buildPastSeason()] } },
   });
@@ -23,6 +25,13 @@ test('opens the profile of a runner on the podium', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Rank 1, Inês, 1,940 points' }));
 
   expect(destinations).toEqual([{ name: 'RunnerProfile', params: { userId: buildRunner().id } }]);
+});
+
+test('lists the podium as rows in large text', async () => {
+  await renderRanking(buildRanking(), 2);
+
+  expect(screen.getByText('Inês')).toBeOnTheScreen();
+  expect(screen.queryByText('1 · Inês')).toBeNull();
 });
 
 test('lists an anonymous runner without a link', async () => {
