@@ -2896,12 +2896,15 @@ components:
       type: object
       required:
         - id
+        - type
         - takenOn
         - masKmh
       properties:
         id:
           type: string
           format: uuid
+        type:
+          $ref: "#/components/schemas/TestType"
         takenOn:
           type: string
           format: date

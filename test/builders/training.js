@@ -43,7 +43,7 @@ export function buildAssessment(overrides) {
 
 export function buildTestSummary(overrides) {
   const id = '7e570000-0000-4000-8000-000000000000';
-  return { id, takenOn: '2026-12-12', masKmh: 12.8, ...overrides };
+  return { id, type: '6min', takenOn: '2026-12-12', masKmh: 12.8, ...overrides };
 }
 
 /** @returns {import('../../src/data/generated/schema').FitnessTest} A first test, not yet saved. */

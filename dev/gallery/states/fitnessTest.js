@@ -16,6 +16,7 @@ import { buildErrorRecord, PENDING, UNREACHABLE } from '../../api/memoryApi';
 const ELIGIBILITY_ROUTE = 'GET /tests/eligibility';
 const TEST_ROUTE = 'GET /tests/{testId}';
 const SPEED_KMH = 13.2;
+const LAST_STRETCH_SEC = 10;
 
 export const defaultRecords = {
   [ELIGIBILITY_ROUTE]: buildEligibility(),
@@ -53,8 +54,11 @@ function runTest(durationSec, thenPlay) {
     await waitForIdle();
     await pressControl('Start the test');
     runner.waitForCountdown();
-    runner.runNorth(durationSec, SPEED_KMH, { heartRateBpm: 176 });
-    await waitForIdle();
+    // Heart rate is read asynchronously, so it needs a pause between two stretches.
+    for (const stretchSec of [durationSec - LAST_STRETCH_SEC, LAST_STRETCH_SEC]) {
+      runner.runNorth(stretchSec, SPEED_KMH, { heartRateBpm: 176 });
+      await waitForIdle();
+    }
     await thenPlay?.(tools);
   };
 }

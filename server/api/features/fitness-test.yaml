@@ -148,9 +148,10 @@ components:
           description: Must be true when the test has requiresConfirmation.
     TestSummary:
       type: object
-      required: [id, takenOn, masKmh]
+      required: [id, type, takenOn, masKmh]
       properties:
         id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/TestType' }
         takenOn: { type: string, format: date }
         masKmh: { type: number, format: double }
     TrainingZone:

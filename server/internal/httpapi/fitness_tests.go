@@ -102,7 +102,7 @@ func toFitnessTest(test training.TestView) generated.FitnessTest {
 }
 
 func toTestSummary(test training.FitnessTest) generated.TestSummary {
-	return generated.TestSummary{ID: test.ID, TakenOn: toDate(test.LocalDate), MasKmh: test.MasKmh}
+	return generated.TestSummary{ID: test.ID, Type: generated.TestType(test.Type), TakenOn: toDate(test.LocalDate), MasKmh: test.MasKmh}
 }
 
 func toTrainingZone(zone planner.Zone) generated.TrainingZone {

@@ -67,8 +67,19 @@ func (s *state) loadMonthInput(plan Plan, firstDate time.Time) (planner.MonthInp
 		FirstDate:     firstDate,
 		History:       history,
 		Pauses:        s.convertPauses(),
-		RetestDueDate: s.getRetestDueDate(),
+		RetestDueDate: postponeDeclinedRetest(s.getRetestDueDate(), history),
 	}, nil
+}
+
+// postponeDeclinedRetest waits a full interval after a test session that was missed or skipped.
+// Otherwise every quality session of a runner who does not retest would become a test.
+func postponeDeclinedRetest(dueDate time.Time, history []planner.Record) time.Time {
+	for _, record := range history {
+		if record.Type == planner.TypeTest && !dueDate.IsZero() && !record.Date.Before(dueDate) {
+			dueDate = addDays(record.Date, planner.RetestIntervalDays)
+		}
+	}
+	return dueDate
 }
 
 // loadHistory merges sessions, other workouts, tests and check-ins from startDate until the day

@@ -4,32 +4,42 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
+	"stridehold/server/internal/account"
+	"stridehold/server/internal/clock"
 	"stridehold/server/internal/planner"
 )
 
 // RollOverDuePlans ends every month whose last day has passed in its user's time zone. A user whose
 // rollover fails does not hold up the others.
 func (s *Service) RollOverDuePlans(ctx context.Context) error {
-	var userIDs []uuid.UUID
-	// No time zone is a day or more ahead of UTC, which lets plans_due_index bound the scan.
+	now := s.clock.Now()
+	var candidates []struct {
+		UserID   uuid.UUID
+		TimeZone string
+		EndDate  time.Time
+	}
+	// No time zone is a day or more ahead of UTC. The exact comparison is in Go, because one zone
+	// that PostgreSQL does not know would fail the query for every user.
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT user_id FROM plans JOIN users ON users.id = plans.user_id
-		WHERE status = 'active' AND end_date <= ($1::timestamptz AT TIME ZONE 'UTC')::date
-		  AND end_date < ($1::timestamptz AT TIME ZONE users.time_zone)::date`,
-		s.clock.Now()).Scan(&userIDs).Error
+		SELECT user_id, time_zone, end_date FROM plans JOIN users ON users.id = plans.user_id
+		WHERE status = 'active' AND end_date <= ?`, clock.ToLocalDate(now, time.UTC)).Scan(&candidates).Error
 	if err != nil {
 		return fmt.Errorf("list due plans: %w", err)
 	}
 	var failures []error
-	for _, userID := range userIDs {
+	for _, candidate := range candidates {
 		if ctx.Err() != nil {
 			return ctx.Err()
 		}
-		if _, err := s.readState(ctx, userID); err != nil {
-			failures = append(failures, fmt.Errorf("roll over the plan of user %s: %w", userID, err))
+		if today := (account.User{TimeZone: candidate.TimeZone}).ToLocalDate(now); !today.After(candidate.EndDate) {
+			continue
+		}
+		if _, err := s.readState(ctx, candidate.UserID); err != nil {
+			failures = append(failures, fmt.Errorf("roll over the plan of user %s: %w", candidate.UserID, err))
 		}
 	}
 	return errors.Join(failures...)

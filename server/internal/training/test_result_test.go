@@ -136,13 +136,29 @@ func TestRetestChangesOnlyTheFuturePaces(t *testing.T) {
 	assert.Equal(t, 120*60, runner.getPlan().WeeklyRunSec)
 }
 
+// advanceToTestSession moves the clock to the day of month 2's test session, and returns that date.
+func (r trainee) advanceToTestSession() string {
+	r.setDate("2027-02-04")
+	sessions := r.listSessions("2027-02-04", "2027-03-03")
+	require.Contains(r.t, listTypes(sessions), "test")
+	testDate := sessions[slices.Index(listTypes(sessions), "test")].ScheduledDate.String()
+	r.setDate(testDate)
+	return testDate
+}
+
+func TestMissedRetestDoesNotReplaceTheNextQualitySession(t *testing.T) {
+	runner := newTestedTrainee(t, accounttest.WithPremium())
+	runner.advanceToTestSession()
+
+	runner.server.Clock.Advance(24 * time.Hour)
+
+	assert.NotContains(t, listTypes(runner.listSessions(runner.getHome().Today.String(), "2027-03-03")), "test")
+	assert.Contains(t, runner.listPromptKinds(), "retest")
+}
+
 func TestRetestCompletesThePlansTestSession(t *testing.T) {
 	runner := newTestedTrainee(t, accounttest.WithPremium())
-	runner.setDate("2027-02-04")
-	sessions := runner.listSessions("2027-02-04", "2027-03-03")
-	require.Contains(t, listTypes(sessions), "test")
-	testDate := sessions[slices.Index(listTypes(sessions), "test")].ScheduledDate.String()
-	runner.setDate(testDate)
+	testDate := runner.advanceToTestSession()
 	previousXP := runner.getHome().Xp
 
 	runner.saveTest(1250)

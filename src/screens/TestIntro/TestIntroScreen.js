@@ -23,7 +23,8 @@ const SKELETON = (
 export function TestIntroScreen({ navigation }) {
   const { t } = useTranslation('training');
   const query = useGetTestEligibilityQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [testType, setTestType] = useState(DEFAULT_TEST_TYPE);
+  const [chosenType, setChosenType] = useState();
+  const testType = chosenType ?? query.currentData?.lastTest?.type ?? DEFAULT_TEST_TYPE;
 
   function renderAction({ isEligible, hasPlan, reason }) {
     if (isEligible) {
@@ -44,7 +45,7 @@ export function TestIntroScreen({ navigation }) {
             <TestInstructions
               eligibility={eligibility}
               testType={testType}
-              onTestTypeChange={setTestType}
+              onTestTypeChange={setChosenType}
             />
           ) : (
             <TestUnavailable eligibility={eligibility} />

@@ -22,6 +22,12 @@ test('opens the test of the chosen length', async () => {
   expect(destinations).toEqual([{ name: 'TestRun', params: { testType: '5min' } }]);
 });
 
+test('a retest has the length of the last test', async () => {
+  await renderIntro({ hasPlan: true, lastTest: buildTestSummary({ type: '5min' }) });
+
+  expect(await screen.findByRole('radio', { name: '5 minutes' })).toBeChecked();
+});
+
 test('lists the symptoms to stop for', async () => {
   await renderIntro();
 

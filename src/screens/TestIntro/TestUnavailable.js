@@ -57,8 +57,7 @@ function QuotaUsed({ availableOn, lastTest }) {
         <ListRow
           icon={Timer}
           title={t('unavailable.quota.lastTest')}
-          subtitle={formatDate(lastTest.takenOn, 'weekdayDayMonth')}
-          value={`${units.formatSpeed(lastTest.masKmh)} ${units.speedUnit}`}
+          subtitle={`${units.formatSpeed(lastTest.masKmh)} ${units.speedUnit} · ${formatDate(lastTest.takenOn)}`}
           onPress={() => navigation.navigate('TestResult', { testId: lastTest.id })}
         />
       </Card>

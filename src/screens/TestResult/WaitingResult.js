@@ -14,6 +14,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
+import { TopBar } from '../../components/TopBar';
 import { useOpenScreen } from '../../components/useOpenScreen';
 import { selectIsOffline } from '../../data/connectivitySlice';
 import { useUploadQueue } from '../../data/useUploads';
@@ -61,6 +62,7 @@ export function WaitingResult({ upload }) {
 
   return (
     <Screen
+      header={upload.status === 'refused' ? <TopBar isClose /> : null}
       footer={
         upload.status === 'refused' ? (
           <Button

@@ -40,10 +40,11 @@ function LiveClock({ snapshot: { status, countdownSec, durationSec, remainingSec
       color={stage === 'final' ? colors.blocks.intervals : undefined}
       value={formatClock(remainingSec)}
       caption={t('run.remaining')}
-      title={t(`run.stages.${stage}.title`)}
-      message={t(`run.stages.${stage}.message`)}
-      note={
-        projectedM > 0 ? t('run.projection', { distance: formatNumber(projectedM) }) : undefined
+      title={t(`run.stages.${stage}`)}
+      message={
+        projectedM > 0
+          ? t('run.projection', { distance: formatNumber(projectedM) })
+          : t('run.openingHint')
       }
     />
   );

@@ -3,6 +3,7 @@ import { USER_ID } from '../../../test/builders/account';
 import { buildRecordingPlan, createSimulatedRunner } from '../../../test/builders/recording';
 import { buildFitnessTest } from '../../../test/builders/training';
 import { renderScreen } from '../../../test/renderScreen';
+import { updatePreferences } from '../../data/preferencesSlice';
 import { getUserRecordings } from '../../data/recording/getUserRecordings';
 import { TestRunScreen } from './TestRunScreen';
 
@@ -71,6 +72,21 @@ test('shows the time left and the projected distance', async () => {
 
   expect(screen.getByRole('timer')).toHaveTextContent('4:00');
   expect(screen.getByText(/On course for 1,(490|500) m/)).toBeVisible();
+});
+
+test('shows the heart rate from the health store', async () => {
+  const { services, store, runner } = await renderTestRun();
+  services.health.setPermission('granted');
+  await act(async () => {
+    store.dispatch(updatePreferences({ isHealthSyncEnabled: true }));
+    runner.standStill(3);
+  });
+  await pressButton('Start the test');
+
+  await act(async () => runner.runNorth(10, 15, { heartRateBpm: 171 }));
+  await act(async () => runner.runNorth(10, 15, { heartRateBpm: 171 }));
+
+  expect(await screen.findByText('171')).toBeVisible();
 });
 
 test('stops by itself and opens the result of the uploaded test', async () => {
