@@ -59,6 +59,17 @@ func TestCatalogueHasAtLeastTwentyPermanentBadgesInFourCategories(t *testing.T) 
 	assert.Len(t, categories, 4)
 }
 
+func TestEveryLessonBadgeFitsThePublishedLessons(t *testing.T) {
+	var unreachableCodes []string
+	err := apitest.NewServer(t).DB.Raw(`
+		SELECT code FROM badges
+		WHERE criteria ->> 'metric' = 'lessons' AND (criteria ->> 'target')::integer > (SELECT count(*) FROM lessons)`).
+		Scan(&unreachableCodes).Error
+
+	require.NoError(t, err)
+	assert.Empty(t, unreachableCodes)
+}
+
 func TestEveryBadgeHasItsOwnEmblem(t *testing.T) {
 	var sharedEmblems []string
 	err := apitest.NewServer(t).DB.Raw("SELECT emblem FROM badges GROUP BY emblem HAVING count(*) > 1").Scan(&sharedEmblems).Error
@@ -140,6 +151,16 @@ func TestOnlyEarnedMonthlyBadgesOutlastTheirMonth(t *testing.T) {
 
 	expected := []string{"2027-02 steady-heart", "2027-02 night-watch", "2027-01 frost-runner"}
 	assert.Equal(t, expected, listMonthlyEditions(runner))
+}
+
+func TestEarnedEditionOfAPastMonthStaysAtItsTarget(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner()
+	recordActivity(t, server, runner, badge.Activity{WorkoutCount: 15})
+
+	server.Clock.Set(time.Date(2027, time.February, 1, 0, 0, 0, 0, time.UTC))
+
+	assert.Equal(t, 12, findBadge(t, runner, "frost-runner").Value)
 }
 
 func TestNextYearsEditionStartsFromZero(t *testing.T) {

@@ -25,7 +25,7 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 // Progress is a badge with how far its owner has come.
 type Progress struct {
 	Badge
-	// Value is the badge's metric, capped at its target.
+	// Value is the badge's metric, capped at its target. An earned badge is at its target.
 	Value    int
 	EarnedAt *time.Time
 	IsUnseen bool
@@ -47,6 +47,7 @@ func (s *Service) ListBadges(ctx context.Context, userID uuid.UUID) (Collection,
 	localTime := s.clock.Now().In(user.Location())
 	collection := Collection{Month: localTime.Format(monthLayout)}
 
+	// least ignores a NULL, so an earned edition needs no counter of its past month.
 	err = db.Raw(`
 		WITH edition AS (
 			SELECT code, CASE WHEN category IN ('monthly', 'season') THEN $2 ELSE '' END AS month
@@ -57,13 +58,14 @@ func (s *Service) ListBadges(ctx context.Context, userID uuid.UUID) (Collection,
 		SELECT `+definitionColumns+`,
 			edition.month AS badge_month, award.id AS award_id, award.rank, award.earned_at,
 			NOT award.is_seen AS is_unseen,
-			least(coalesce(counter.value, 0), (badges.criteria ->> 'target')::bigint) AS value
+			least(CASE WHEN award.id IS NULL THEN coalesce(counter.value, 0) END, (badges.criteria ->> 'target')::bigint) AS value
 		FROM edition
 		JOIN badges USING (code)
 		LEFT JOIN badge_awards AS award
 			ON (award.user_id, award.badge_code, award.month) = ($1, edition.code, edition.month)
 		LEFT JOIN badge_counters AS counter
 			ON (counter.user_id, counter.month, counter.metric) = ($1, edition.month, badges.criteria ->> 'metric')
+			AND counter.month IN ('', $2)
 		ORDER BY edition.month DESC, badges.sort_order`,
 		userID, collection.Month, int(localTime.Month())).Scan(&collection.Items).Error
 	return collection, err
