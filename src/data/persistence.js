@@ -16,22 +16,36 @@ function measureEntry(entry) {
 }
 
 /**
- * Returns the cached responses to store: the smallest ones that fit, which include the profile and
- * the plan. They are marked as stale, so a screen shows them at once and fetches them again,
- * which also restores their tags.
+ * Orders responses by priority. Those without arguments (the profile, the plan, the lessons) are
+ * few and come first, smallest first. The others accumulate, so the latest come first.
+ */
+function compareEntries(first, second) {
+  const hasArguments = entry => Object.values(entry.originalArgs ?? {}).some(Boolean);
+  if (hasArguments(first) !== hasArguments(second)) {
+    return hasArguments(first) ? 1 : -1;
+  }
+  return hasArguments(first)
+    ? second.startedTimeStamp - first.startedTimeStamp
+    : measureEntry(first) - measureEntry(second);
+}
+
+/**
+ * Returns the cached responses that fit MAX_CACHE_LENGTH. They are marked as stale, so a screen
+ * shows them at once and fetches them again, which also restores their tags.
  */
 export function selectStoredCache({ queries }) {
   const entries = Object.entries(queries)
     .filter(([, entry]) => entry.data !== undefined)
-    .sort(([, first], [, second]) => measureEntry(first) - measureEntry(second));
+    .sort(([, first], [, second]) => compareEntries(first, second));
 
   const storedQueries = {};
   let totalLength = 0;
   for (const [cacheKey, entry] of entries) {
-    totalLength += measureEntry(entry) + cacheKey.length;
-    if (totalLength > MAX_CACHE_LENGTH) {
-      break;
+    const length = measureEntry(entry) + cacheKey.length;
+    if (totalLength + length > MAX_CACHE_LENGTH) {
+      continue;
     }
+    totalLength += length;
     storedQueries[cacheKey] = {
       ...entry,
       status: 'fulfilled',

@@ -8,6 +8,7 @@ import { connectivitySlice, setHasNetwork } from './connectivitySlice';
 import { createHttpClient } from './httpClient';
 import { createPersistConfig } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
+import { retainUnusedResponses } from './retainUnusedResponses';
 
 const rootReducer = combineSlices(baseApi, authSlice, connectivitySlice, preferencesSlice);
 const storesByServices = new WeakMap();
@@ -44,7 +45,7 @@ function createAppStore(services) {
         // Both development checks walk the whole cache, tracks included, on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(retainUnusedResponses, baseApi.middleware),
     // The default waits for an animation frame, and there is none while the screen is locked.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

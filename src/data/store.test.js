@@ -4,6 +4,7 @@ import { buildUser, USER_ID } from '../../test/builders/account';
 import { createTestServices } from '../../test/createTestServices';
 import { signOut } from './authActions';
 import { selectUserId } from './authSlice';
+import { baseApi } from './baseApi';
 import { selectIsOffline } from './connectivitySlice';
 import { generatedApi } from './generated/endpoints';
 import { selectStoredCache } from './persistence';
@@ -55,6 +56,57 @@ test('an oversized response is left out of the stored cache', () => {
   const queries = { large: { data: 'x'.repeat(700000) }, small: { data: 'x' } };
 
   expect(Object.keys(selectStoredCache({ queries }).queries)).toEqual(['small']);
+});
+
+test('responses with arguments never displace one without', () => {
+  const queries = {
+    workout: { originalArgs: { workoutId: 'a' }, data: 'x'.repeat(300000) },
+    lessons: { data: 'x'.repeat(400000) },
+  };
+
+  expect(Object.keys(selectStoredCache({ queries }).queries)).toEqual(['lessons']);
+});
+
+test('the latest responses with arguments are stored when not all fit', () => {
+  const queries = {
+    earlier: { originalArgs: { workoutId: 'a' }, startedTimeStamp: 1, data: 'x'.repeat(300000) },
+    later: { originalArgs: { workoutId: 'b' }, startedTimeStamp: 2, data: 'x'.repeat(400000) },
+  };
+
+  expect(Object.keys(selectStoredCache({ queries }).queries)).toEqual(['later']);
+});
+
+describe.each([
+  ['returning to the app', baseApi.internalActions.onFocus],
+  ['reconnecting', baseApi.internalActions.onOnline],
+])('%s', (_, createEvent) => {
+  test('keeps a response that no screen is using', async () => {
+    const { store } = await createTestServices();
+    const request = store.dispatch(getMe.initiate());
+    await request;
+    request.unsubscribe();
+
+    store.dispatch(createEvent());
+
+    expect(selectProfile(store)).toEqual(buildUser());
+  });
+
+  test('refetches a response that a screen is using', async () => {
+    const { api, store } = await createTestServices();
+    await store.dispatch(getMe.initiate());
+
+    store.dispatch(createEvent());
+
+    await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(2));
+  });
+});
+
+test('signing out after the session has ended sends nothing', async () => {
+  const { api, store } = await createTestServices({ isSignedOut: true });
+
+  await store.dispatch(signOut());
+
+  expect(api.exchanges).toEqual([]);
 });
 
 test('an unreachable server counts as offline', async () => {

@@ -1,3 +1,4 @@
+import { MidnightRefetch } from '../../components/MidnightRefetch';
 import { BodyForm } from '../../components/profileForms/BodyForm';
 import { GoalForm } from '../../components/profileForms/GoalForm';
 import { HealthDetailsForm } from '../../components/profileForms/HealthDetailsForm';
@@ -51,5 +52,5 @@ export const accountFeature = {
     ChangePassword: { component: ChangePasswordScreen },
     DeleteAccount: { component: DeleteAccountScreen },
   },
-  overlays: [EntitlementSync],
+  overlays: [EntitlementSync, MidnightRefetch],
 };
