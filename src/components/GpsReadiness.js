@@ -19,7 +19,7 @@ const APPEARANCES = {
 
 /**
  * Watches the location while the screen is focused, which also warms the receiver up for a start.
- * Use it inside a LocationGate.
+ * The location permission must be granted.
  * @returns {{quality: import('../recording/gpsSignal').GpsQuality, position: object | null}}
  */
 export function useGpsSignal(isEnabled = true) {

@@ -67,7 +67,8 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

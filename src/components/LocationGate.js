@@ -1,12 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../data/usePermission';
 import { EmptyState } from './EmptyState';
 
 /**
  * Explains why precise location is needed, and asks for it or leads to Settings.
- * @param {{permission: ReturnType<typeof usePermission>}} props
+ * @param {{permission: ReturnType<typeof import('../data/usePermission').usePermission>}} props
  */
 export function LocationPrompt({ permission, children }) {
   const { t } = useTranslation('recording');
@@ -25,13 +24,4 @@ export function LocationPrompt({ permission, children }) {
       {children}
     </EmptyState>
   );
-}
-
-/** Renders its children with precise location, and the prompt without. */
-export function LocationGate({ children }) {
-  const permission = usePermission('location');
-  if (!permission.status) {
-    return null;
-  }
-  return permission.status === 'granted' ? children : <LocationPrompt permission={permission} />;
 }

@@ -11,7 +11,11 @@ function PageFooter({ query }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('state.loading')} color={colors.textSecondary} />;
+    return (
+      <View accessible role="progressbar" aria-label={t('state.loading')}>
+        <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      </View>
+    );
   }
   if (query.isFetchNextPageError) {
     return <Button variant="link" title={t('state.loadMore')} onPress={query.fetchNextPage} />;

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme';
-import { Button } from './Button';
+import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './toast';
@@ -19,7 +20,8 @@ function SheetHandle() {
 }
 
 /**
- * A modal bottom sheet as tall as its content, on the page colour. Show one at a time.
+ * A modal bottom sheet as tall as its content, on the page colour. iOS can refuse a modal that
+ * opens as another closes, so a flow of several steps changes the content of one Sheet.
  * @param {{isVisible: boolean, title: string, onClose: () => void}} props
  */
 export function Sheet({ isVisible, title, onClose, children }) {
@@ -27,8 +29,10 @@ export function Sheet({ isVisible, title, onClose, children }) {
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A notification or a link can open another screen, which the modal would cover.
+  const isFocused = useIsFocused();
 
-  if (!isVisible) {
+  if (!isVisible || !isFocused) {
     return null;
   }
   return (
@@ -75,36 +79,13 @@ export function Sheet({ isVisible, title, onClose, children }) {
 
 /**
  * A Sheet that asks before an action.
- * @param {object} props Other props go to Sheet.
- * @param {string} props.message
- * @param {string} props.confirmTitle
- * @param {string} [props.cancelTitle]
- * @param {() => void} props.onConfirm
- * @param {boolean} [props.isDestructive]
- * @param {boolean} [props.isLoading]
+ * @param {{isVisible: boolean, title: string, onClose: () => void}} props Other props go to
+ *   Confirmation.
  */
-export function ConfirmSheet({
-  message,
-  confirmTitle,
-  cancelTitle,
-  onConfirm,
-  isDestructive = false,
-  isLoading = false,
-  children,
-  ...sheetProps
-}) {
-  const { t } = useTranslation();
+export function ConfirmSheet({ isVisible, title, onClose, ...confirmationProps }) {
   return (
-    <Sheet {...sheetProps}>
-      <Text color="textSecondary">{message}</Text>
-      {children}
-      <Button
-        title={confirmTitle}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
-      <Button title={cancelTitle ?? t('cancel')} variant="secondary" onPress={sheetProps.onClose} />
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      <Confirmation {...confirmationProps} onCancel={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { renderScreen } from '../../test/renderScreen';
 import { ConfirmSheet } from './Sheet';
 import { showToast } from './toast';
@@ -49,4 +51,22 @@ test('a toast outlives the sheet that showed it', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
+});
+
+test('is hidden while another screen covers its own', async () => {
+  const Stack = createNativeStackNavigator();
+  function SheetScreen({ navigation }) {
+    const openOtherScreen = () => navigation.navigate('Other');
+    return <ConfirmSheet isVisible confirmTitle="Open" onConfirm={openOtherScreen} />;
+  }
+  await renderScreen(() => (
+    <Stack.Navigator>
+      <Stack.Screen name="Sheet" component={SheetScreen} />
+      <Stack.Screen name="Other" component={View} />
+    </Stack.Navigator>
+  ));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+
+  expect(screen.queryByText('Open', { includeHiddenElements: true })).toBeNull();
 });

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecorder, useRecording, useRecordingField } from '../../data/useRecording';
 import { Button } from '../Button';
-import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { DiscardSheet } from './DiscardSheet';
+import { RecordingSheet } from './RecordingSheet';
 import { RecordingTotals } from './RecordingTotals';
 
 function RecoverySheet({ id }) {
@@ -15,7 +14,7 @@ function RecoverySheet({ id }) {
   const recorder = useRecorder();
   const plan = useRecordingField('plan');
   const canResume = useRecordingField('canResume');
-  const [step, setStep] = useState('choice');
+  const [isDismissed, setIsDismissed] = useState(false);
 
   function handleResume() {
     recorder.resume();
@@ -24,7 +23,7 @@ function RecoverySheet({ id }) {
 
   function handleSave() {
     if (plan.source === 'treadmill') {
-      setStep('dismissed');
+      setIsDismissed(true);
       navigation.navigate('LiveWorkout', { isFinishing: true });
     } else {
       recorder.finish();
@@ -32,14 +31,11 @@ function RecoverySheet({ id }) {
     }
   }
 
-  if (step === 'discard') {
-    return <DiscardSheet onCancel={() => setStep('choice')} />;
-  }
   return (
-    <Sheet
-      isVisible={step === 'choice'}
+    <RecordingSheet
+      isVisible={!isDismissed}
       title={t('interrupted.title')}
-      onClose={() => setStep('dismissed')}
+      onClose={() => setIsDismissed(true)}
     >
       <Text color="textSecondary">{t('interrupted.message', { title: plan.title })}</Text>
       <RecordingTotals />
@@ -51,13 +47,7 @@ function RecoverySheet({ id }) {
         variant={canResume ? 'secondary' : 'primary'}
         onPress={handleSave}
       />
-      <Button
-        isSmall
-        title={t('finish.discard')}
-        variant="link"
-        onPress={() => setStep('discard')}
-      />
-    </Sheet>
+    </RecordingSheet>
   );
 }
 

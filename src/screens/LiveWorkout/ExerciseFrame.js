@@ -47,7 +47,8 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
   const { isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
   const { updateExercises } = useRecorder();
-  const [isSwapping, setIsSwapping] = useState(false);
+  // The sheet closes when a guided block moves on to the next exercise.
+  const [prescriptionToSwap, setPrescriptionToSwap] = useState(null);
   const { prescription } = getCurrentExercise(block);
   const exercise = useExercisesById().get(prescription.exerciseId);
   const isLastBlock =
@@ -110,7 +111,7 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
           variant="secondary"
           icon={Repeat2}
           title={t('exercise.swap')}
-          onPress={() => setIsSwapping(true)}
+          onPress={() => setPrescriptionToSwap(prescription)}
         />
       </View>
       {isCramped ? null : cues}
@@ -118,8 +119,8 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
       {isCramped ? cues : null}
       <SwapSheet
         prescription={prescription}
-        isVisible={isSwapping}
-        onClose={() => setIsSwapping(false)}
+        isVisible={prescriptionToSwap === prescription}
+        onClose={() => setPrescriptionToSwap(null)}
       />
     </Screen>
   );

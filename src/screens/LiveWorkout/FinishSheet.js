@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DiscardSheet } from '../../components/recording/DiscardSheet';
+import { RecordingSheet } from '../../components/recording/RecordingSheet';
 import { RecordingTotals } from '../../components/recording/RecordingTotals';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useUnits } from '../../data/useCurrentUser';
@@ -25,7 +24,6 @@ export function FinishSheet({ isVisible, onCancel }) {
     snapshot => snapshot?.status === 'complete' || snapshot?.canResume === false,
   );
   const hasBlocksLeft = useRecording(selectHasBlocksLeft);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const [distanceText, setDistanceText] = useState('');
   const [distanceError, setDistanceError] = useState(undefined);
 
@@ -48,11 +46,8 @@ export function FinishSheet({ isVisible, onCancel }) {
     setDistanceError(undefined);
   }
 
-  if (isDiscarding) {
-    return <DiscardSheet onCancel={() => setIsDiscarding(false)} />;
-  }
   return (
-    <Sheet
+    <RecordingSheet
       isVisible={isVisible}
       title={t(isOver ? 'finish.completeTitle' : 'finish.title')}
       onClose={onCancel}
@@ -77,12 +72,6 @@ export function FinishSheet({ isVisible, onCancel }) {
       {isOver ? null : (
         <Button title={t('finish.keepGoing')} variant="secondary" onPress={onCancel} />
       )}
-      <Button
-        isSmall
-        title={t('finish.discard')}
-        variant="link"
-        onPress={() => setIsDiscarding(true)}
-      />
-    </Sheet>
+    </RecordingSheet>
   );
 }

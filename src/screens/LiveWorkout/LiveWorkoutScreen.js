@@ -1,4 +1,9 @@
-import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +49,9 @@ function ActiveWorkout({ startsFinishing }) {
   useKeepAwake(WorkoutView !== RunView);
 
   function handleFinishRequest() {
-    setFinishRequest({ wasRecording: recorder.getSnapshot().status === 'recording' });
+    // The pause below ends an auto-pause, after which moving on would no longer resume.
+    const { status, isAutoPaused } = recorder.getSnapshot();
+    setFinishRequest({ wasRecording: status === 'recording' || isAutoPaused });
     recorder.pause();
   }
 
@@ -95,9 +102,11 @@ export function LiveWorkoutScreen({ navigation, route }) {
   }
   const hasEnded = shown !== null && shown.id !== currentId;
   const isSaved = useUpload(shown?.id) !== undefined;
+  const isFocused = useIsFocused();
 
+  // `replace` acts on the top screen, which a notification may have opened above this one.
   useEffect(() => {
-    if (!hasEnded) {
+    if (!hasEnded || !isFocused) {
       return;
     }
     if (isSaved && !shown.isTestWarmUp) {
@@ -105,7 +114,7 @@ export function LiveWorkoutScreen({ navigation, route }) {
     } else {
       navigation.goBack();
     }
-  }, [hasEnded, isSaved, navigation, shown]);
+  }, [hasEnded, isFocused, isSaved, navigation, shown]);
 
   return (
     <InkTheme>

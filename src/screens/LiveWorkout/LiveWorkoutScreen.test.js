@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { buildUser } from '../../../test/builders/account';
 import {
   buildPrescription,
@@ -15,6 +16,7 @@ import { getCellAt } from '../../components/map/geometry';
 import * as ScreenModule from '../../components/Screen';
 import * as StatModule from '../../components/Stat';
 import * as WorkoutBarsModule from '../../components/WorkoutBars';
+import { updatePreferences } from '../../data/preferencesSlice';
 import { LiveWorkoutScreen } from './LiveWorkoutScreen';
 
 const PACE = { slowSecPerKm: 300, fastSecPerKm: 300 };
@@ -186,6 +188,28 @@ describe('finishing', () => {
     expect(recorder.getSnapshot().status).toBe('recording');
   });
 
+  test('Keep going resumes a run that was auto-paused', async () => {
+    const { recorder, runner, store } = await renderWorkout();
+    await perform(() => store.dispatch(updatePreferences({ isAutoPauseEnabled: true })));
+    await perform(() => runner.standStill(10));
+    expectText('Auto-paused');
+
+    await pressButton('Finish');
+    await pressButton('Keep going');
+
+    expect(recorder.getSnapshot().status).toBe('recording');
+  });
+
+  test('the question before discarding opens no second modal', async () => {
+    await renderWorkout();
+    await pressButton('Finish');
+    const modal = screen.UNSAFE_getByType(Modal);
+
+    await pressButton('Discard workout');
+
+    expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
+  });
+
   test('leads to the summary, also offline', async () => {
     const { services, recorder, destinations } = await renderWorkout();
     const { id } = recorder.getSnapshot();
@@ -338,6 +362,18 @@ describe('mobility', () => {
     await perform(() => services.clock.advance(48000));
 
     ['Calf stretch', 'Right side', 'Hold', '0:22'].forEach(expectText);
+  });
+
+  test('the swap sheet closes when its exercise ends', async () => {
+    const { services } = await renderWorkout({
+      source: 'none',
+      blocks: [buildStretchBlock(), buildStretchBlock()],
+    });
+    await pressButton('Swap');
+
+    await perform(() => services.clock.advance(71000));
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
   });
 
   test('keeps the screen awake until it ends in the summary', async () => {
