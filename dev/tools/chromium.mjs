@@ -17,5 +17,8 @@ export function getLaunchOptions() {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  };
 }

@@ -1,8 +1,3 @@
-/** Counts Unicode code points, as the server's length limits do. */
-export function countCharacters(text) {
-  return [...text].length;
-}
-
 /** Returns up to two capitals for an avatar: "Sofia P" gives "SP" and "marta" gives "MA". */
 export function getInitials(name) {
   const words = name
