@@ -34,6 +34,8 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: STALE_AFTER_SEC,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // The default waits until no request is running, which a slow upload or a health sync prevents.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: (action, { reducerPath }) =>
     action.type === REHYDRATE ? action.payload?.[reducerPath] : undefined,
   endpoints: () => ({}),

@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import { UNREACHABLE } from '../../dev/api/memoryApi';
+import { PENDING, UNREACHABLE } from '../../dev/api/memoryApi';
 import { buildUser, USER_ID } from '../../test/builders/account';
 import { createTestServices } from '../../test/createTestServices';
+import './api/account';
 import { signOut } from './authActions';
 import { selectUserId } from './authSlice';
 import { baseApi } from './baseApi';
@@ -99,6 +100,17 @@ describe.each([
 
     await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(2));
   });
+});
+
+test('an invalidated response is refetched while another request is running', async () => {
+  const { api, store } = await createTestServices({ records: { 'GET /home': PENDING } });
+  await store.dispatch(getMe.initiate());
+  store.dispatch(generatedApi.endpoints.getHome.initiate());
+  await waitFor(() => expect(api.getRequests('GET /home')).toHaveLength(1));
+
+  store.dispatch(baseApi.util.invalidateTags(['Me']));
+
+  await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(2));
 });
 
 test('signing out after the session has ended sends nothing', async () => {
