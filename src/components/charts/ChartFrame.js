@@ -65,7 +65,8 @@ export function ChartFrame({
     <View style={styles.frame}>
       <View
         accessible
-        role="slider"
+        // iOS enables the adjust gesture for this role, but not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

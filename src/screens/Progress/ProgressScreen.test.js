@@ -30,7 +30,7 @@ async function renderProgress(overrides, { insights = buildProgressInsights(), u
 }
 
 function layOutChart(name) {
-  const chart = screen.getByRole('slider', { name });
+  const chart = screen.getByRole('adjustable', { name });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
   return chart;
 }
@@ -152,7 +152,7 @@ test.each([
   const weighedWeeks = buildProgressWeeks([{ weightKg: 81 }, { weightKg: 80.4 }]);
   await renderProgress({ weeks: weighedWeeks, hasWeightGoal });
 
-  expect(screen.queryAllByRole('slider', { name: /^Weight/ })).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole('adjustable', { name: /^Weight/ })).toHaveLength(expectedCount);
 });
 
 describe('insights', () => {
