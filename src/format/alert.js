@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { formatRunnerName } from './community';
 import { formatDate } from './time';
 
 function getTarget({ kind, h3Indexes, actor, postId }) {
@@ -25,7 +26,7 @@ function getTarget({ kind, h3Indexes, actor, postId }) {
  */
 export function describeAlert(alert) {
   const values = {
-    name: alert.actor?.displayName ?? i18n.t('alerts:anonymousRunner'),
+    name: formatRunnerName(alert.actor),
     count: alert.h3Indexes.length,
     rank: alert.rank,
     month: alert.seasonMonth && formatDate(alert.seasonMonth, 'month'),

@@ -34,12 +34,15 @@ export function createUnits(system) {
     formatPace: paceSecPerKm => formatClock(paceSecPerKm > 0 ? paceSecPerKm * distanceUnitKm : NaN),
     formatAveragePace: (durationSec, distanceM) =>
       units.formatPace((durationSec / distanceM) * 1000),
+    formatPaceWithUnit: paceSecPerKm => `${units.formatPace(paceSecPerKm)} ${units.paceUnit}`,
     formatPaceRange(slowSecPerKm, fastSecPerKm) {
       const [slowPace, fastPace] = [slowSecPerKm, fastSecPerKm].map(units.formatPace);
       return slowPace === fastPace ? slowPace : `${slowPace}–${fastPace}`;
     },
     formatSpeed: speedKmh => formatNumber(speedKmh / distanceUnitKm, 1),
+    formatSpeedWithUnit: speedKmh => `${units.formatSpeed(speedKmh)} ${units.speedUnit}`,
     formatWeight: weightKg => formatNumber(weightKg / weightUnitKg, 1),
+    formatWeightWithUnit: weightKg => `${units.formatWeight(weightKg)} ${units.weightUnit}`,
     formatHeightWithUnit(heightCm) {
       if (system === 'metric') {
         return i18n.t('units.centimetres', { centimetres: heightCm });

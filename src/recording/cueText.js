@@ -1,5 +1,6 @@
 import { formatBlockTitle } from '../format/session';
 import { i18n } from '../i18n';
+import { getMiddlePaceSecPerKm } from './paceTarget';
 import { isTimedBlock } from './timeline';
 
 const translate = (key, values) => i18n.t(`cues.${key}`, { ns: 'recording', ...values });
@@ -40,7 +41,7 @@ function describeBlock(block, units) {
   if (!block.pace || block.role === 'recovery') {
     return translate('runBlock', { name, duration });
   }
-  const pace = spellPace((block.pace.slowSecPerKm + block.pace.fastSecPerKm) / 2, units);
+  const pace = spellPace(getMiddlePaceSecPerKm(block.pace), units);
   return translate('pacedBlock', { name, duration, pace });
 }
 

@@ -23,3 +23,8 @@ export function getPaceVerdict(paceSecPerKm, target) {
   }
   return paceSecPerKm < fastSecPerKm ? 'tooFast' : 'onTarget';
 }
+
+/** @param {import('../data/generated/schema').PaceRange} target */
+export function getMiddlePaceSecPerKm({ slowSecPerKm, fastSecPerKm }) {
+  return (slowSecPerKm + fastSecPerKm) / 2;
+}

@@ -13,7 +13,7 @@ import {
 } from './timeline';
 import { createLiveTrack, isAccurateFix } from './track/liveTrack';
 
-const COUNTDOWN_MS = 3000;
+export const COUNTDOWN_SEC = 3;
 const MAX_PAUSE_MS = 6 * 3600 * 1000;
 const MAX_FIX_COUNT = 100000;
 const AUTO_PAUSE_EFFORTS = [undefined, 'easy', 'walk'];
@@ -35,7 +35,7 @@ export function createRecordingState(id, plan) {
     id,
     plan,
     progress: createProgress(plan),
-    stopwatch: { offsetMs: -COUNTDOWN_MS, pauses: [], pausedAtMs: null },
+    stopwatch: { offsetMs: -COUNTDOWN_SEC * 1000, pauses: [], pausedAtMs: null },
     hasMockedFixes: false,
   };
 }

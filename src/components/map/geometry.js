@@ -1,9 +1,8 @@
 import polyline from '@mapbox/polyline';
 import { cellToBoundary, cellToLatLng, greatCircleDistance, gridDisk, latLngToCell } from 'h3-js';
 
+import { CELL_RESOLUTION } from '../../recording/track/cellDwell';
 import { isInBounds, wrapLongitude } from './projection';
-
-export const CELL_RESOLUTION = 9;
 
 // Below this zoom a cell is under about 30 points wide, and a grid of them is noise.
 const MIN_GRID_ZOOM = 13.4;

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletePostMutation } from '../../data/api/feed';
 import { Card } from '../Card';
-import { ConfirmAction } from '../ConfirmAction';
+import { Confirmation } from '../Confirmation';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { showToast } from '../toast';
@@ -67,10 +67,12 @@ export function OwnPostSheet({ content, postId, initialStep = 'menu', onClose, o
       ) : null}
       {step === 'picture' ? <SharePicture workout={workout} /> : null}
       {step === 'delete' ? (
-        <ConfirmAction
+        <Confirmation
+          isDestructive
           message={t(workout ? 'ownPost.deleteWorkoutMessage' : 'ownPost.deleteBadgeMessage')}
           confirmTitle={t('ownPost.delete')}
-          request={deletion}
+          isLoading={deletion.isLoading}
+          error={deletion.error}
           onConfirm={handleDelete}
           onCancel={onClose}
         />

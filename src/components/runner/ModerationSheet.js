@@ -8,7 +8,7 @@ import { formatError } from '../../format/error';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ConfirmAction } from '../ConfirmAction';
+import { Confirmation } from '../Confirmation';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { OptionCard } from '../OptionCard';
@@ -114,10 +114,12 @@ export function ModerationSheet({ subject, subjectId, runner, onClose, onHidden,
         <ReportForm subject={subject} subjectId={subjectId} onSent={handleReportSent} />
       ) : null}
       {step === 'block' ? (
-        <ConfirmAction
+        <Confirmation
+          isDestructive
           message={t('block.message')}
           confirmTitle={t('block.confirm')}
-          request={blocking}
+          isLoading={blocking.isLoading}
+          error={blocking.error}
           onConfirm={handleBlock}
           onCancel={onClose}
         />

@@ -1,17 +1,14 @@
 import { generatedApi } from '../generated/endpoints';
+import { dispatchOnSuccess, invalidateOnSuccess } from '../mutationOptions';
 
 const SEARCH_CACHE_LIFETIME_SEC = 60;
 
 // These mutations answer with the whole profile, which replaces the cached one.
 const profileMutation = {
-  invalidatesTags: result => (result ? ['Plan', 'Tests', 'Ranking', 'Feed', 'Progress'] : []),
-  async onQueryStarted(_, { dispatch, queryFulfilled }) {
-    // The form that started the mutation shows its failure.
-    const result = await queryFulfilled.catch(() => null);
-    if (result) {
-      dispatch(generatedApi.util.updateQueryData('getMe', undefined, () => result.data));
-    }
-  },
+  invalidatesTags: invalidateOnSuccess(['Plan', 'Tests', 'Ranking', 'Feed', 'Progress']),
+  onQueryStarted: dispatchOnSuccess(user =>
+    generatedApi.util.updateQueryData('getMe', undefined, () => user),
+  ),
 };
 
 export const {

@@ -1,4 +1,5 @@
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 import { definePagedEndpoint } from '../pagedEndpoint';
 
 export const {
@@ -9,7 +10,7 @@ export const {
   .enhanceEndpoints({
     endpoints: {
       getUnreadAlertCount: { providesTags: ['Alerts'] },
-      markAlertsRead: { invalidatesTags: result => (result ? ['Alerts'] : []) },
+      markAlertsRead: { invalidatesTags: invalidateOnSuccess(['Alerts']) },
     },
   })
   .injectEndpoints({

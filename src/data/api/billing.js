@@ -1,5 +1,6 @@
 // The app store's side of a subscription. The server alone decides what a receipt grants.
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 
 function toStoreError(error) {
   return { error: { code: error.code === 'failed' ? 'payment_failed' : 'store_unavailable' } };
@@ -34,7 +35,7 @@ export const {
   .enhanceEndpoints({
     endpoints: {
       submitReceipt: {
-        invalidatesTags: result => (result ? ['Me', 'Plan', 'Tests', 'Progress'] : []),
+        invalidatesTags: invalidateOnSuccess(['Me', 'Plan', 'Tests', 'Progress']),
       },
     },
   })

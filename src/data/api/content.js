@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { generatedApi } from '../generated/endpoints';
+import { dispatchOnSuccess, invalidateOnSuccess } from '../mutationOptions';
 
 const contentApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -7,14 +8,10 @@ const contentApi = generatedApi.enhanceEndpoints({
     listRoutines: { providesTags: ['Plan'] },
     listLessons: { providesTags: ['Lessons'] },
     completeLesson: {
-      invalidatesTags: result => (result ? ['Me', 'Plan', 'Progress', 'Badges'] : []),
-      async onQueryStarted({ lessonId }, { dispatch, queryFulfilled }) {
-        // The screen that started the mutation shows its failure.
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          dispatch(markLessonCompleted(lessonId, result.data.completedAt));
-        }
-      },
+      invalidatesTags: invalidateOnSuccess(['Me', 'Plan', 'Progress', 'Badges']),
+      onQueryStarted: dispatchOnSuccess(({ completedAt }, { lessonId }) =>
+        markLessonCompleted(lessonId, completedAt),
+      ),
     },
     getProgress: { providesTags: ['Progress', 'Workouts', 'Tests'] },
     getProgressInsights: { providesTags: ['Progress', 'Workouts', 'Tests'] },

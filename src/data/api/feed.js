@@ -1,4 +1,5 @@
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 import { definePagedEndpoint } from '../pagedEndpoint';
 
 const POST_LIST_ENDPOINTS = ['feedPages', 'runnerPostPages'];
@@ -80,7 +81,7 @@ const feedApi = generatedApi
     endpoints: {
       getPost: { providesTags: ['Feed'] },
       getPostDraft: { providesTags: ['Feed'] },
-      savePost: { invalidatesTags: result => (result ? ['Feed'] : []) },
+      savePost: { invalidatesTags: invalidateOnSuccess(['Feed']) },
       deletePost: { invalidatesTags: ['Feed'] },
       likePost: defineLikeMutation(true),
       unlikePost: defineLikeMutation(false),

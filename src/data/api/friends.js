@@ -1,12 +1,12 @@
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 import { definePagedEndpoint } from '../pagedEndpoint';
 
 const SEARCH_CACHE_LIFETIME_SEC = 60;
 
 // A friendship or block changes which posts and names the server sends.
 const relationshipMutation = {
-  invalidatesTags: (_, error) =>
-    error ? [] : ['Friends', 'Feed', 'Ranking', 'Alerts', 'Territory'],
+  invalidatesTags: invalidateOnSuccess(['Friends', 'Feed', 'Ranking', 'Alerts', 'Territory']),
 };
 
 export const {
@@ -34,6 +34,6 @@ export const {
       removeFriend: relationshipMutation,
       blockRunner: relationshipMutation,
       unblockRunner: relationshipMutation,
-      createReport: { invalidatesTags: (_, error) => (error ? [] : ['Feed']) },
+      createReport: { invalidatesTags: invalidateOnSuccess(['Feed']) },
     },
   });

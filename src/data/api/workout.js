@@ -1,4 +1,5 @@
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 import { definePagedEndpoint } from '../pagedEndpoint';
 
 const workoutApi = generatedApi
@@ -6,7 +7,7 @@ const workoutApi = generatedApi
     endpoints: {
       getWorkout: { providesTags: ['Workouts'] },
       saveWorkoutFeedback: {
-        invalidatesTags: result => (result ? ['Plan'] : []),
+        invalidatesTags: invalidateOnSuccess(['Plan']),
         async onQueryStarted({ workoutId, workoutFeedback }, { dispatch, queryFulfilled }) {
           const patch = dispatch(
             generatedApi.util.updateQueryData('getWorkout', { workoutId }, workout => {

@@ -1,11 +1,11 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { formatDate } from '../../format/time';
+import { TEST_DURATIONS_SEC } from '../fitnessTest';
 import { readAverageHeartRate, readWorkoutHealth } from './workoutHealth';
 
 // A shorter record is a watch that was started by accident.
 const MIN_RUN_DURATION_MS = 60 * 1000;
 const WORKOUT_PAGE_SIZE = 10;
-const TEST_DURATIONS_MS = { '5min': 5 * 60 * 1000, '6min': 6 * 60 * 1000 };
 
 /** @typedef {import('./syncHealth').SyncRun} SyncRun */
 
@@ -76,7 +76,7 @@ export async function attachTestHeartRate({ health, range, sendRequest, sendOnce
     const { type, takenAt } = await sendRequest({ url: `/tests/${testId}` });
     const toMs = Date.parse(takenAt);
     const avgHr = await readAverageHeartRate(health, {
-      fromMs: toMs - TEST_DURATIONS_MS[type],
+      fromMs: toMs - TEST_DURATIONS_SEC[type] * 1000,
       toMs,
     });
     if (avgHr) {

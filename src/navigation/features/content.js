@@ -1,7 +1,8 @@
-import { ContentPrefetch, HealthImport } from '../../components/ContentSync';
 import { ExerciseScreen } from '../../screens/Exercise/ExerciseScreen';
 import { ExerciseLibraryScreen } from '../../screens/ExerciseLibrary/ExerciseLibraryScreen';
+import { HealthImport } from '../../screens/HealthSync/HealthImport';
 import { HealthSyncScreen } from '../../screens/HealthSync/HealthSyncScreen';
+import { ContentPrefetch } from '../../screens/Learn/ContentPrefetch';
 import { LearnScreen } from '../../screens/Learn/LearnScreen';
 import { LessonScreen } from '../../screens/Lesson/LessonScreen';
 import { ProgressScreen } from '../../screens/Progress/ProgressScreen';

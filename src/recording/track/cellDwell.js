@@ -2,7 +2,7 @@
 import { latLngToCell } from 'h3-js';
 import { getDistanceM, getElapsedSec, interpolateCoordinate } from './geometry';
 
-const CELL_RESOLUTION = 9;
+export const CELL_RESOLUTION = 9;
 const CAPTURE_TIME_MS = 30000;
 const CAPTURE_DISTANCE_M = 100;
 const MAX_DWELL_GAP_MS = 30000;

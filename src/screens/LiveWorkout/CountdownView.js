@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useRecorder, useRecordingField } from '../../data/useRecording';
+import { COUNTDOWN_SEC } from '../../recording/recorder';
 import { useTheme } from '../../theme';
 import { HexagonTimer } from './HexagonTimer';
 
-const COUNTDOWN_SEC = 3;
 const NUMBER_ENTRANCE = ZoomIn.duration(220);
 
 export function CountdownView() {

@@ -7,6 +7,7 @@ import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../data/useCurrentUser';
 import { useRecording, useRecordingField } from '../../data/useRecording';
+import { getMiddlePaceSecPerKm } from '../../recording/paceTarget';
 import { createThemedStyles } from '../../theme';
 import {
   BlockTitle,
@@ -46,19 +47,19 @@ function TargetCard() {
   if (!pace) {
     return <EffortHint align="center" />;
   }
-  const meanPaceSecPerKm = (pace.slowSecPerKm + pace.fastSecPerKm) / 2;
+  const paceSecPerKm = getMiddlePaceSecPerKm(pace);
   return (
     <Card>
       <StatRow>
         <Stat
           label={t('live.targetSpeed')}
           unit={units.speedUnit}
-          value={units.formatSpeed(3600 / meanPaceSecPerKm)}
+          value={units.formatSpeed(3600 / paceSecPerKm)}
         />
         <Stat
           label={t('live.targetPace')}
           unit={units.paceUnit}
-          value={units.formatPace(meanPaceSecPerKm)}
+          value={units.formatPace(paceSecPerKm)}
         />
       </StatRow>
     </Card>

@@ -25,8 +25,9 @@ export function describeInjuries({ anamnesis }, t) {
 }
 
 export function describeBody({ heightCm, weightKg }, units) {
-  const weight = `${units.formatWeight(weightKg)} ${units.weightUnit}`;
-  return [units.formatHeightWithUnit(heightCm), weight].join(SEPARATOR);
+  return [units.formatHeightWithUnit(heightCm), units.formatWeightWithUnit(weightKg)].join(
+    SEPARATOR,
+  );
 }
 
 export function describeSubscription({ premium, premiumExpiresAt }, t) {

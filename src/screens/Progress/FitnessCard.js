@@ -60,7 +60,6 @@ function TestHistory({ tests }) {
 
   const test = tests[selection.index];
   const points = tests.map(({ takenOn, masKmh }) => ({ date: takenOn, value: masKmh }));
-  const formatSpeedWithUnit = speedKmh => `${units.formatSpeed(speedKmh)} ${units.speedUnit}`;
 
   return (
     <>
@@ -79,8 +78,8 @@ function TestHistory({ tests }) {
           selection={selection}
           labels={points.map(point => units.formatSpeed(point.value))}
           minRange={MIN_RANGE_KMH}
-          summary={summarizeSeries(t('fitness.mas'), points, formatSpeedWithUnit)}
-          valueText={`${formatDate(test.takenOn)}, ${formatSpeedWithUnit(test.masKmh)}`}
+          summary={summarizeSeries(t('fitness.mas'), points, units.formatSpeedWithUnit)}
+          valueText={`${formatDate(test.takenOn)}, ${units.formatSpeedWithUnit(test.masKmh)}`}
         />
       ) : (
         <ChartPlaceholder hasFirstPoint message={t('fitness.onePoint')} />

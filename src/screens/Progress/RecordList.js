@@ -30,7 +30,7 @@ function RecordRow({ distance, record }) {
     return <ListRow leading={emblem} title={title} subtitle={t('records.notSet')} />;
   }
   const separator = isNarrow || isLargeText ? '\n' : ' · ';
-  const pace = `${units.formatPace(record.paceSecPerKm)} ${units.paceUnit}`;
+  const pace = units.formatPaceWithUnit(record.paceSecPerKm);
   return (
     <ListRow
       leading={emblem}

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
 import { useGetCellQuery } from '../../data/api/territory';
+import { formatRunnerName } from '../../format/community';
 import { formatTimeLeft } from '../../format/territory';
 import { formatDate } from '../../format/time';
 import { useTheme } from '../../theme';
@@ -59,7 +60,7 @@ export function CellPanel({ h3Index, territory, keepAlive, onClose }) {
   }
 
   const situation = getSituation(cell);
-  const name = cell.owner?.displayName ?? t('alerts:anonymousRunner');
+  const name = formatRunnerName(cell.owner);
   // Where space is short, the dates matter more than the explanation.
   const hasMessage = cell.ownership === 'neutral' || !(isLargeText || isNarrow);
   const action = {

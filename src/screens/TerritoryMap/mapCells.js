@@ -1,7 +1,8 @@
 import { getResolution, isValidCell } from 'h3-js';
 
-import { CELL_RESOLUTION, getCellCenter, getDistanceM } from '../../components/map/geometry';
+import { getCellCenter, getDistanceM } from '../../components/map/geometry';
 import { countDaysUntil } from '../../format/territory';
+import { CELL_RESOLUTION } from '../../recording/track/cellDwell';
 
 const FOCUS_RADIUS_M = 2000;
 

@@ -64,7 +64,7 @@ function formatFigures({ distanceM, durationSec, runDurationSec, setCount }, uni
   if (distanceM === 0) {
     return setCount > 0 ? `${time} · ${t('history.sets', { count: setCount })}` : time;
   }
-  const pace = `${units.formatAveragePace(runDurationSec, distanceM)} ${units.paceUnit}`;
+  const pace = units.formatPaceWithUnit((runDurationSec / distanceM) * 1000);
   return [units.formatDistanceWithUnit(distanceM, 2), time, pace].join(' · ');
 }
 
