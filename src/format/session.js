@@ -42,7 +42,7 @@ export function formatBlockDuration(durationSec) {
 }
 
 /** Formats "5 × 3 min", or the amount alone for one repeat. */
-export function formatRepeats(count, amount) {
+function formatRepeats(count, amount) {
   return count > 1 ? t('repeats', { count, amount }) : amount;
 }
 

@@ -3,7 +3,7 @@
 export const PLAN_ID = '00000000-0000-4000-8000-0000000000a1';
 const MAS_KMH = 13.2;
 
-export function buildPace(minPctMas, maxPctMas) {
+function buildPace(minPctMas, maxPctMas) {
   const calculatePace = pctMas => 360000 / (MAS_KMH * pctMas);
   return { slowSecPerKm: calculatePace(minPctMas), fastSecPerKm: calculatePace(maxPctMas) };
 }
