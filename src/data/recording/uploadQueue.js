@@ -1,4 +1,5 @@
 import { toParallelArrays } from '../../recording/recordingStorage';
+import { createEmitter } from '../../services/createEmitter';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
@@ -25,6 +26,7 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
   const { clock, crashReports } = services;
   // Fixes stay in memory until their upload, in case the storage is full.
   const fixesById = new Map();
+  const acceptances = createEmitter();
   /** @type {import('../../recording/upload').Upload[]} */
   let uploads = [];
   let isFlushing = false;
@@ -77,6 +79,7 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
     const { data, error } = await readAndSend(upload);
     if (data) {
       updateUpload(id, { status: 'uploaded', resultId: data.id, error: undefined });
+      acceptances.emit(upload);
       await removeStored(id);
       return true;
     }
@@ -121,6 +124,8 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
   return {
     /** Uploaded entries stay until the app restarts, so that a screen can follow `resultId`. */
     getUploads: () => uploads,
+    /** Calls a listener with each upload that the server accepts, also in the background. */
+    onAccept: acceptances.subscribe,
     flush,
     restore(storedUploads) {
       insertUploads(storedUploads);

@@ -9,14 +9,11 @@ const LATE_AFTER_MS = 60 * 1000;
 /** Announces the result of a test that had to wait for a connection. Renders nothing. */
 export function LateResultNotifier() {
   const { clock, notifications, crashReports } = useServices();
-  const { queue, subscribe } = useRecorder();
+  const { queue } = useRecorder();
 
   useEffect(() => {
-    const handledIds = new Set();
-
-    function announceResult({ id, body }) {
-      handledIds.add(id);
-      if (clock.now() - Date.parse(body.endedAt) < LATE_AFTER_MS) {
+    function announceLateTest({ id, kind, body }) {
+      if (kind !== 'test' || clock.now() - Date.parse(body.endedAt) < LATE_AFTER_MS) {
         return;
       }
       const notification = {
@@ -28,18 +25,8 @@ export function LateResultNotifier() {
       notifications.show('training', notification).catch(crashReports.recordError);
     }
 
-    function announceNewResults() {
-      queue
-        .getUploads()
-        .filter(
-          ({ id, kind, status }) => kind === 'test' && status === 'uploaded' && !handledIds.has(id),
-        )
-        .forEach(announceResult);
-    }
-
-    announceNewResults();
-    return subscribe(announceNewResults);
-  }, [clock, notifications, crashReports, queue, subscribe]);
+    return queue.onAccept(announceLateTest);
+  }, [clock, notifications, crashReports, queue]);
 
   return null;
 }

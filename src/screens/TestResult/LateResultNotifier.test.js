@@ -1,10 +1,15 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { USER_ID } from '../../../test/builders/account';
 import { createSimulatedRunner } from '../../../test/builders/recording';
 import { buildFitnessTest } from '../../../test/builders/training';
 import { renderScreen } from '../../../test/renderScreen';
 import { getUserRecordings } from '../../data/recording/getUserRecordings';
 import { LateResultNotifier } from './LateResultNotifier';
+
+afterEach(() => {
+  AppState.currentState = 'active';
+});
 
 /** Runs a test offline, reconnects after `offlineSec`, and returns the notifications of its upload. */
 async function uploadTestAfter(offlineSec) {
@@ -28,6 +33,12 @@ test('announces a result that arrives late', async () => {
   expect(await uploadTestAfter(120)).toMatchObject([
     { title: 'Your test result is ready', target: { screen: 'TestResult' } },
   ]);
+});
+
+test('announces a late result while the app is in the background', async () => {
+  AppState.currentState = 'background';
+
+  expect(await uploadTestAfter(120)).toHaveLength(1);
 });
 
 test('does not announce a result that arrives at once', async () => {
