@@ -51,11 +51,6 @@ export function useGpsSignal(isEnabled = true) {
   return { quality, position };
 }
 
-/** @returns {import('../recording/gpsSignal').GpsQuality} */
-export function useGpsQuality() {
-  return useGpsSignal().quality;
-}
-
 /** @param {{quality: import('../recording/gpsSignal').GpsQuality}} props Others go to Pill. */
 export function GpsPill({ quality, ...pillProps }) {
   const { t } = useTranslation('recording');

@@ -1,11 +1,10 @@
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
+import { BODY_AREAS } from '../format/exercise';
 import { Card } from './Card';
 import { Chip, ChipGroup } from './Chip';
 import { SwitchRow } from './ListRow';
 import { Notice } from './Notice';
-
-const AREAS = ['knee', 'calf', 'foot', 'shin', 'hip', 'back', 'shoulder'];
 
 /** @typedef {{painArea?: string, isPainSharp?: boolean, hasWarningSymptoms?: boolean}} PainAnswers */
 
@@ -41,7 +40,7 @@ export function PainFields({ answers, onChange }) {
           isSelected={!painArea}
           onPress={() => changeAnswers({ painArea: undefined, isPainSharp: undefined })}
         />
-        {AREAS.map(area => (
+        {BODY_AREAS.map(area => (
           <Chip
             key={area}
             role="radio"

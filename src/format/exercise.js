@@ -1,6 +1,8 @@
 import { i18n } from '../i18n';
 import { formatDuration } from './time';
 
+export const BODY_AREAS = ['knee', 'calf', 'foot', 'shin', 'hip', 'back', 'shoulder'];
+
 const MOBILITY_PATTERNS = ['dynamic', 'static'];
 
 /**

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAnamnesisMutation } from '../../data/api/account';
 import { useCurrentUser } from '../../data/useCurrentUser';
+import { BODY_AREAS } from '../../format/exercise';
 import { parseWholeNumber } from '../../format/parse';
 import { Card } from '../Card';
 import { SwitchRow } from '../ListRow';
@@ -10,8 +11,6 @@ import { MultipleChoiceField } from './ChoiceFields';
 import { ClearanceNotice } from './ClearanceNotice';
 import { ProfileForm, useFormValue } from './ProfileForm';
 import { toAnamnesisInput } from './toAnamnesisInput';
-
-const BODY_AREAS = ['knee', 'calf', 'foot', 'hip', 'back', 'shin', 'shoulder'];
 
 function FlagRow({ form, name }) {
   const { t } = useTranslation('onboarding');

@@ -1,16 +1,11 @@
 import { generatedApi } from '../generated/endpoints';
-
-const invalidateOnSuccess = tags => (_, error) => (error ? [] : tags);
+import { dispatchOnSuccess, invalidateOnSuccess } from '../mutationOptions';
 
 const weightMutation = {
   invalidatesTags: invalidateOnSuccess(['Me', 'Plan', 'Progress']),
-  async onQueryStarted(_, { dispatch, queryFulfilled }) {
-    // The screen that started the mutation shows its failure.
-    const result = await queryFulfilled.catch(() => null);
-    if (result) {
-      dispatch(generatedApi.util.upsertQueryData('getWeightLog', undefined, result.data));
-    }
-  },
+  onQueryStarted: dispatchOnSuccess(log =>
+    generatedApi.util.upsertQueryData('getWeightLog', undefined, log),
+  ),
 };
 
 export const {

@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -14,7 +12,7 @@ import { showErrorToast, showToast } from '../../components/toast';
 import { TopBar } from '../../components/TopBar';
 import { useOpenScreen } from '../../components/useOpenScreen';
 import { usePausePlanMutation } from '../../data/api/training';
-import { formatDate } from '../../format/time';
+import { addCalendarDays } from '../../format/plan';
 import { ReturnGuide } from './ReturnGuide';
 
 const REASONS = ['illness', 'injury', 'travel', 'other'];
@@ -28,7 +26,6 @@ export function PauseForm({ today, initialReason = 'illness' }) {
   const [pausePlan, { isLoading }] = usePausePlanMutation();
   const [reason, setReason] = useState(initialReason);
   const [endDate, setEndDate] = useState();
-  const getDateAfter = dayCount => formatDate(addDays(parseISO(today), dayCount), 'iso');
 
   async function handlePause() {
     const { error } = await pausePlan({ pauseRequest: { reason, endDate } });
@@ -65,7 +62,9 @@ export function PauseForm({ today, initialReason = 'illness' }) {
           title={t('pause.hasEndDate')}
           subtitle={t(endDate ? 'pause.resumesByItself' : 'pause.resumesOnRequest')}
           isOn={endDate !== undefined}
-          onChange={isOn => setEndDate(isOn ? getDateAfter(SUGGESTED_END_DAYS) : undefined)}
+          onChange={isOn =>
+            setEndDate(isOn ? addCalendarDays(today, SUGGESTED_END_DAYS) : undefined)
+          }
         />
       </Card>
       {endDate ? (
@@ -73,7 +72,7 @@ export function PauseForm({ today, initialReason = 'illness' }) {
           label={t('pause.endDate')}
           value={endDate}
           minimumDate={today}
-          maximumDate={getDateAfter(MAX_END_DAYS)}
+          maximumDate={addCalendarDays(today, MAX_END_DAYS)}
           onChange={setEndDate}
         />
       ) : null}

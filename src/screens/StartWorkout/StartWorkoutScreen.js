@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { LocationPrompt } from '../../components/LocationGate';
+import { LocationPrompt } from '../../components/LocationPrompt';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { useRecordingDestination } from '../../components/recording/useRecordingDestination';
 import { Screen } from '../../components/Screen';

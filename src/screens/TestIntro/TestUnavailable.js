@@ -57,7 +57,7 @@ function QuotaUsed({ availableOn, lastTest }) {
         <ListRow
           icon={Timer}
           title={t('unavailable.quota.lastTest')}
-          subtitle={`${units.formatSpeed(lastTest.masKmh)} ${units.speedUnit} · ${formatDate(lastTest.takenOn)}`}
+          subtitle={`${units.formatSpeedWithUnit(lastTest.masKmh)} · ${formatDate(lastTest.takenOn)}`}
           onPress={() => navigation.navigate('TestResult', { testId: lastTest.id })}
         />
       </Card>

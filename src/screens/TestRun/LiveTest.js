@@ -10,11 +10,10 @@ import { Text } from '../../components/Text';
 import { useUnits } from '../../data/useCurrentUser';
 import { formatNumber } from '../../format/number';
 import { formatClock } from '../../format/time';
+import { COUNTDOWN_SEC } from '../../recording/recorder';
 import { createThemedStyles, useTheme } from '../../theme';
 import { getTestStage, projectDistanceM } from './coaching';
 import { TestClock } from './TestClock';
-
-const COUNTDOWN_SEC = 3;
 
 function LiveClock({ snapshot: { status, countdownSec, durationSec, remainingSec, distanceM } }) {
   const { t } = useTranslation('training');

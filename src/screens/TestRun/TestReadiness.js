@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { GpsPill, useGpsQuality } from '../../components/GpsReadiness';
+import { GpsPill, useGpsSignal } from '../../components/GpsReadiness';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { TEST_DURATIONS_SEC } from '../../data/fitnessTest';
@@ -11,7 +11,7 @@ import { TestClock } from './TestClock';
 /** Waits for a signal, since a test without one is an all-out effort for nothing. */
 export function TestReadiness({ testType, onStart }) {
   const { t } = useTranslation('training');
-  const quality = useGpsQuality();
+  const { quality } = useGpsSignal();
   const hasSignal = quality === 'good' || quality === 'weak';
 
   return (

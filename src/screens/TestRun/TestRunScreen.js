@@ -1,10 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { LocationPrompt } from '../../components/LocationGate';
+import { LocationPrompt } from '../../components/LocationPrompt';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
 import { TopBar } from '../../components/TopBar';
@@ -52,17 +52,19 @@ export function TestRunScreen({ navigation, route }) {
   const [hasSymptoms, setHasSymptoms] = useState(false);
   const isFinished = useUpload(testId) !== undefined && !isTesting;
   const testType = route.params?.testType ?? DEFAULT_TEST_TYPE;
+  const isFocused = useIsFocused();
 
   usePreventRemove(isTesting, () => setIsStopAsked(true));
 
-  // The screen can be replaced only after the render in which usePreventRemove lets go.
+  // The screen can be replaced only after the render in which usePreventRemove lets go, and only
+  // while it is on top: `replace` would act on a screen that a notification opened above it.
   useEffect(() => {
     if (hasSymptoms) {
       navigation.replace('CheckIn', { hasWarningSymptoms: true });
-    } else if (isFinished) {
+    } else if (isFinished && isFocused) {
       navigation.replace('TestResult', { testId });
     }
-  }, [hasSymptoms, isFinished, navigation, testId]);
+  }, [hasSymptoms, isFinished, isFocused, navigation, testId]);
 
   function startTest() {
     setTestId(

@@ -29,7 +29,7 @@ export function WeightEntries({ entries, onPress }) {
             <ListRow
               key={entry.date}
               title={formatDate(entry.date, 'weekdayDayMonth')}
-              value={`${units.formatWeight(entry.weightKg)} ${units.weightUnit}`}
+              value={units.formatWeightWithUnit(entry.weightKg)}
               onPress={() => onPress(entry)}
             />
           ))}

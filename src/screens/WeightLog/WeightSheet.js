@@ -1,5 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +10,7 @@ import { showErrorToast, showToast } from '../../components/toast';
 import { useDeleteWeightMutation, useSaveWeightMutation } from '../../data/api/training';
 import { useUnits } from '../../data/useCurrentUser';
 import { parseWeightKg } from '../../format/parse';
+import { addCalendarDays } from '../../format/plan';
 import { formatDate } from '../../format/time';
 
 const LOG_DAYS = 365;
@@ -70,7 +69,7 @@ export function WeightSheet({ today, entry, onClose }) {
         <DateField
           label={t('weight.date')}
           value={date}
-          minimumDate={formatDate(subDays(parseISO(today), LOG_DAYS), 'iso')}
+          minimumDate={addCalendarDays(today, -LOG_DAYS)}
           maximumDate={today}
           onChange={setDate}
         />

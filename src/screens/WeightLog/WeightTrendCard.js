@@ -40,7 +40,6 @@ export function WeightTrendCard({ log: { entries, weeklyChangeKg, allowsWeightLo
 
   const { date, trendKg } = entries[selection.index];
   const points = entries.map(entry => ({ date: entry.date, value: entry.trendKg }));
-  const formatWithUnit = weightKg => `${units.formatWeight(weightKg)} ${units.weightUnit}`;
   const isLossFast = weeklyChangeKg < -FAST_WEEKLY_LOSS_SHARE * entries.at(-1).trendKg;
   const isLossWelcome = allowsWeightLossWording && !isLossFast;
 
@@ -62,8 +61,8 @@ export function WeightTrendCard({ log: { entries, weeklyChangeKg, allowsWeightLo
             points={points}
             selection={selection}
             minRange={MIN_CHART_RANGE_KG}
-            summary={summarizeSeries(t('weight.trend'), points, formatWithUnit)}
-            valueText={`${formatDate(date)}, ${formatWithUnit(trendKg)}`}
+            summary={summarizeSeries(t('weight.trend'), points, units.formatWeightWithUnit)}
+            valueText={`${formatDate(date)}, ${units.formatWeightWithUnit(trendKg)}`}
           />
         ) : null}
         <Text variant="caption" color="textSecondary">
