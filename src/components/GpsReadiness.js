@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { createGpsSignal } from '../recording/gpsSignal';
 import { useServices } from '../services/ServicesContext';
 import { Pill } from './Pill';
@@ -17,14 +18,23 @@ const APPEARANCES = {
   off: { icon: LocateOff, tone: 'danger' },
 };
 
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isInBackground = () => AppState.currentState === 'background';
+
 /**
- * Watches the location while the screen is focused, which also warms the receiver up for a start.
+ * Watches the location while the screen is visible, which also warms the receiver up for a start.
  * The location permission must be granted.
  * @returns {{quality: import('../recording/gpsSignal').GpsQuality, position: object | null}}
  */
 export function useGpsSignal(isEnabled = true) {
   const { clock, location } = useServices();
-  const isWatching = useIsFocused() && isEnabled;
+  // On iOS a watch would keep the receiver on in the background, with nothing recording.
+  const isBackgrounded = useSyncExternalStore(subscribeToAppState, isInBackground);
+  const isWatching = useIsFocused() && isEnabled && !isBackgrounded;
   const [quality, setQuality] = useState('searching');
   const [position, setPosition] = useState(null);
 
