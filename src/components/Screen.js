@@ -15,7 +15,8 @@ import { useRefreshControl } from './useRefreshControl';
  * @param {import('react').ReactNode} [props.background] Drawn behind everything, edge to edge.
  * @param {boolean} [props.isScrollable] False gives the children the whole area, without padding.
  * @param {boolean} [props.isFullBleed] The content starts under the status bar.
- * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
+ * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh. Android remounts the
+ *   content if it is added or removed later.
  */
 export function Screen({
   header,

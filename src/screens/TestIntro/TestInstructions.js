@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, HeroCard } from '../../components/Card';
+import { HexagonDial } from '../../components/HexagonDial';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TestDial } from '../../components/TestDial';
 import { Text } from '../../components/Text';
 import { WalkingPlanButton } from '../../components/WalkingPlanButton';
 import { TEST_DURATIONS_SEC } from '../../data/fitnessTest';
@@ -37,9 +37,9 @@ function TestChoice({ testType, onChange }) {
   return (
     <HeroCard>
       <View style={styles.summary}>
-        <TestDial size={DIAL_SIZE} fraction={durationSec / LONGEST_TEST_SEC}>
+        <HexagonDial size={DIAL_SIZE} fraction={durationSec / LONGEST_TEST_SEC}>
           <Text variant="stat">{formatClock(durationSec)}</Text>
-        </TestDial>
+        </HexagonDial>
         <View style={styles.explanation}>
           <Text variant="heading">{t('intro.masTitle')}</Text>
           <Text variant="caption" color="textSecondary">
@@ -94,7 +94,7 @@ export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
   const warmUpSec = warmUp.reduce((totalSec, block) => totalSec + block.durationSec, 0);
   const subtitle = lastTest
     ? t('intro.retestSubtitle', {
-        speed: `${units.formatSpeed(lastTest.masKmh)} ${units.speedUnit}`,
+        speed: units.formatSpeedWithUnit(lastTest.masKmh),
         date: formatDate(lastTest.takenOn),
       })
     : t('intro.subtitle');

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { TestDial } from '../../components/TestDial';
+import { HexagonDial } from '../../components/HexagonDial';
 import { Text } from '../../components/Text';
 import { createThemedStyles, useTheme } from '../../theme';
 
@@ -9,7 +9,7 @@ const MIN_HEIGHT_FOR_LARGE_DIAL = 740;
 
 /**
  * The dial of the test screen over a line of advice.
- * @param {object} props Other props go to TestDial.
+ * @param {object} props Other props go to HexagonDial.
  * @param {string} props.value
  * @param {string} props.caption
  * @param {string} props.title Announced when it changes.
@@ -22,14 +22,14 @@ export function TestClock({ value, caption, title, message, ...dialProps }) {
 
   return (
     <View style={styles.container}>
-      <TestDial size={isSmall ? SMALL_DIAL_SIZE : LARGE_DIAL_SIZE} {...dialProps}>
+      <HexagonDial size={isSmall ? SMALL_DIAL_SIZE : LARGE_DIAL_SIZE} {...dialProps}>
         <Text variant="display" role="timer" isTabular style={isSmall ? styles.smallValue : null}>
           {value}
         </Text>
         <Text variant={isLargeText ? 'micro' : 'overline'} color="textSecondary">
           {caption}
         </Text>
-      </TestDial>
+      </HexagonDial>
       <View style={styles.advice}>
         <Text variant="subtitle" role="heading" aria-live="polite" align="center">
           {title}

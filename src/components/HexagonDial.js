@@ -18,10 +18,10 @@ const OUTLINE = {
  * A hexagonal ring that fills clockwise from the top, with its children in the centre.
  * @param {{size: number, fraction: number, color?: string}} props `fraction` is from 0 to 1.
  */
-export function TestDial({ size, fraction, color, children }) {
+export function HexagonDial({ size, fraction, color, style, children }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.dial, { width: size, height: size }]}>
+    <View style={[styles.dial, { width: size, height: size }, style]}>
       <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
         <Polygon {...OUTLINE} stroke={colors.track} />
         {fraction > 0 ? (
