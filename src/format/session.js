@@ -86,7 +86,7 @@ export function formatSessionTitle(session) {
  */
 export function formatSessionSummary(session, units) {
   const strength = session.blocks.find(block => block.kind === 'strength');
-  const activity = session.type === 'walk' ? 'walk' : 'run';
+  const activity = ['walk', 'runWalk'].includes(session.type) ? session.type : 'run';
   const race = session.blocks.find(block => block.effort === 'race');
   const distanceM = race?.distanceM ?? session.distanceM;
   return [

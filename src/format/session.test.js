@@ -31,6 +31,7 @@ test('titles an unknown format by its type', () => {
 test.each([
   ['hybrid', '25 min run · 5 exercises'],
   ['easy', '35 min run · 5.0 km'],
+  ['runWalk', '30 min run-walk · 4.3 km'],
   ['race', '54 min run · 10.0 km'],
   ['strength', '25 min · 5 exercises'],
 ])('summarizes a %s session as "%s"', (templateName, expected) => {

@@ -131,6 +131,12 @@ func TestTooHardRepeatsTheRunWalkStage(t *testing.T) {
 	assert.Equal(t, []int{2, 3}, listWeeklyStages(sessions, 1, 2))
 }
 
+func TestRepeatedWalkingStageSaysWhy(t *testing.T) {
+	sessions := generateMonth(t, newRatedInput(t, newBeginner(7), planner.RatingTooHard)).Sessions
+
+	assert.Contains(t, listReasonCodes(filterByType(sessions, planner.TypeWalk)[0].Reasons), planner.ReasonStageRepeated)
+}
+
 func TestSkippedWeekRepeatsTheRunWalkStage(t *testing.T) {
 	input := completeUntil(t, newInput(newBeginner(9)), getDate(14))
 	for index := range input.History {

@@ -97,8 +97,15 @@ func (g *generator) selectStage(d day, runMin int) (stage int, isRepeated bool) 
 }
 
 func (g *generator) buildRunWalk(d day, runMin int) Session {
-	runSec := runMin * secPerMin
 	stageIndex, isRepeated := g.selectStage(d, runMin)
+	session := g.buildStage(stageIndex, runMin*secPerMin)
+	if isRepeated {
+		session.Reasons = append(session.Reasons, Reason{Code: ReasonStageRepeated})
+	}
+	return session
+}
+
+func (g *generator) buildStage(stageIndex, runSec int) Session {
 	if stageIndex == 0 {
 		return g.newEasySession(TypeWalk, FormatBriskWalk, Reason{Code: ReasonWalk}, g.newWalkBlock(RoleMain, runSec))
 	}
@@ -122,8 +129,5 @@ func (g *generator) buildRunWalk(d day, runMin int) Session {
 	purpose := Reason{Code: ReasonRunWalk, Params: map[string]any{"stage": stageIndex, "stageCount": lastRunWalkStage}}
 	session := g.newEasySession(TypeRunWalk, FormatRunWalk, purpose, blocks...)
 	session.RunWalkStage = stageIndex
-	if isRepeated {
-		session.Reasons = append(session.Reasons, Reason{Code: ReasonStageRepeated})
-	}
 	return session
 }

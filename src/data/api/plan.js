@@ -1,6 +1,7 @@
 import { generatedApi } from '../generated/endpoints';
+import { invalidateOnSuccess } from '../mutationOptions';
 
-const invalidatePlan = result => (result ? ['Plan'] : []);
+const invalidatePlan = invalidateOnSuccess(['Plan']);
 
 export const {
   useGetCurrentPlanQuery,

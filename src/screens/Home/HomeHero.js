@@ -114,6 +114,7 @@ function LockedMessage({ monthIndex }) {
 
 function FinishedMessage({ plan }) {
   const { t } = useTranslation('plan');
+  const isFree = useCurrentUser().premium === 'none';
   const date = formatDate(addCalendarDays(plan.endDate, 1), 'weekdayDayMonth');
 
   return (
@@ -121,7 +122,7 @@ function FinishedMessage({ plan }) {
       icon={CalendarCheck}
       overline={t('home.finished.overline')}
       title={t('home.finished.title')}
-      message={t('home.finished.message', { date })}
+      message={t(isFree ? 'home.finished.freeMessage' : 'home.finished.message', { date })}
       actionTitle={t('home.finished.action')}
       screenName="Month"
     />

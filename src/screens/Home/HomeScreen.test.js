@@ -108,6 +108,18 @@ test('offers an uncleared runner the walking plan instead of the test', async ()
   expect(await screen.findByText('Start with a walking plan')).toBeOnTheScreen();
 });
 
+test.each([
+  ['none', /From Saturday 6 Feb you can go on with Premium/],
+  ['lifetime', /Your next month starts on Saturday 6 Feb/],
+])(
+  'after the last session, tells a runner with premium %s what comes next',
+  async (premium, text) => {
+    await renderHome(buildHome({ nextSession: undefined }), { user: buildUser({ premium }) });
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
+
 test('outlines the month that needs Premium', async () => {
   await renderHome(buildInactiveHome('locked'));
 

@@ -16,13 +16,14 @@ import { formatNumber } from '../../format/number';
 import { addCalendarDays } from '../../format/plan';
 import { buildSessionBars, formatSessionTitle } from '../../format/session';
 import { formatDate } from '../../format/time';
+import { getMiddlePaceSecPerKm } from '../../recording/paceTarget';
 import { createThemedStyles, useTheme } from '../../theme';
 
 /** Returns the middle pace of the session's main effort, if that has a pace. */
 function findTargetPace(blocks) {
   const mainBlocks = blocks.filter(block => block.role === 'main' || block.role === 'work');
   const pace = mainBlocks.find(block => block.kind === 'run')?.pace;
-  return pace && (pace.slowSecPerKm + pace.fastSecPerKm) / 2;
+  return pace && getMiddlePaceSecPerKm(pace);
 }
 
 function SessionStats({ session }) {

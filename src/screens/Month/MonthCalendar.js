@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CalendarDay, WeekdayLabels } from '../../components/CalendarDay';
 import { Card } from '../../components/Card';
@@ -9,6 +10,7 @@ import { createThemedStyles, useTheme } from '../../theme';
 const LEGEND_TONES = ['easy', 'tempo', 'threshold', 'intervals', 'strength', 'mobility'];
 
 function Legend({ sessions }) {
+  const { t } = useTranslation('plan');
   const { colors } = useTheme();
   const styles = useStyles();
   const tones = sessions.flatMap(session => [
@@ -22,7 +24,7 @@ function Legend({ sessions }) {
         <View key={tone} style={styles.legendItem}>
           <View style={[styles.dot, { backgroundColor: colors.blocks[tone] }]} />
           <Text variant="caption" color="textSecondary">
-            {formatSessionType(tone)}
+            {tone === 'easy' ? t('monthView.easyTone') : formatSessionType(tone)}
           </Text>
         </View>
       ))}

@@ -17,6 +17,7 @@ import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useGetCurrentPlanQuery, useGetPlanQuery } from '../../data/api/plan';
+import { useCurrentUser } from '../../data/useCurrentUser';
 import { formatNumber } from '../../format/number';
 import { formatDateRange, formatWeekKind } from '../../format/plan';
 import { formatReasons } from '../../format/session';
@@ -28,6 +29,7 @@ import { listMonthWeeks } from './monthWeeks';
 
 function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } }) {
   const { t } = useTranslation('plan');
+  const isFree = useCurrentUser().premium === 'none';
 
   return (
     <HeroCard>
@@ -41,7 +43,7 @@ function MonthSummary({ plan: { doneCount, plannedCount, weeklyRunSec, status } 
       <ProgressBar fraction={doneCount / (plannedCount || 1)} label={t('monthView.progress')} />
       {status === 'active' ? (
         <Text variant="caption" color="textSecondary">
-          {t('monthView.growthHint')}
+          {t(isFree ? 'monthView.freeGrowthHint' : 'monthView.growthHint')}
         </Text>
       ) : null}
     </HeroCard>

@@ -12,7 +12,7 @@ function renderSeason(overrides) {
 test.each([
   ['2027-04-18', '95 days to go'],
   ['2027-01-13', 'Race day'],
-  ['2027-01-12', 'Your season'],
+  ['2027-01-12', 'Your outlook'],
 ])('with a race on %s, is titled "%s"', async (raceDate, title) => {
   await renderSeason({ assessment: buildAssessment({ raceDate }) });
 
