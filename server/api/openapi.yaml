@@ -4660,10 +4660,12 @@ components:
       properties:
         kind:
           type: string
-          description: run is a past route that fits the session; walk is a past route short enough to walk;
-            nearestCells is the group of cells nearest to the last start; none means nothing to do.
+          description: run is a past route that fits the session; freeRun is a past route for a caller without
+            a plan; walk is a past route short enough to walk; nearestCells is the group of cells
+            nearest to the last start; none means nothing to do.
           enum:
             - run
+            - freeRun
             - walk
             - nearestCells
             - none

@@ -62,6 +62,12 @@ export const states = [
     records: { 'GET /territory/keep-alive': buildKeepAlive({ kind: 'walk', session: undefined }) },
   },
   {
+    name: 'map-free-run',
+    records: {
+      'GET /territory/keep-alive': buildKeepAlive({ kind: 'freeRun', session: undefined }),
+    },
+  },
+  {
     name: 'map-nearest-cells',
     records: {
       'GET /territory/keep-alive': buildKeepAlive({

@@ -190,9 +190,10 @@ components:
         kind:
           type: string
           description: >-
-            run is a past route that fits the session; walk is a past route short enough to walk;
+            run is a past route that fits the session; freeRun is a past route for a caller without
+            a plan; walk is a past route short enough to walk;
             nearestCells is the group of cells nearest to the last start; none means nothing to do.
-          enum: [run, walk, nearestCells, none]
+          enum: [run, freeRun, walk, nearestCells, none]
         atRiskCount: { type: integer, description: All at-risk cells of the caller. }
         lostCount: { type: integer, description: All recently lost cells of the caller. }
         firstExpiresOn: { type: string, format: date }

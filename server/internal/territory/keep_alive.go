@@ -47,8 +47,19 @@ func (s *Service) GetKeepAlive(ctx context.Context, userID uuid.UUID, sessionID 
 
 	atRiskCount := countAtRisk(targets)
 	keepAlive := KeepAlive{AtRiskTargets: targets[:atRiskCount], LostCount: len(targets) - atRiskCount}
-	if keepAlive.Suggestion, err = suggest(targets, routes, session); err != nil || keepAlive.Route == nil {
-		return keepAlive, err
+	if session == nil {
+		allowsRun, err := training.AllowsUnplannedRun(db, user, now)
+		if err != nil {
+			return KeepAlive{}, err
+		}
+		if allowsRun {
+			keepAlive.Suggestion = suggestFreeRun(targets, routes)
+		}
+	}
+	if keepAlive.Route == nil {
+		if keepAlive.Suggestion, err = suggest(targets, routes, session); err != nil || keepAlive.Route == nil {
+			return keepAlive, err
+		}
 	}
 	err = db.Raw("SELECT route FROM workouts WHERE id = ?", keepAlive.Route.ID).Scan(&keepAlive.Route.Route).Error
 	return keepAlive, err

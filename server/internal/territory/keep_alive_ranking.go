@@ -13,12 +13,17 @@ import (
 // maxWalkDistanceM is about an hour on foot, which adds no running load to the plan.
 const maxWalkDistanceM = 5000
 
+// maxFreeRunRatio bounds a suggested free run by the user's median route, so that an exceptional
+// distance, such as a race, is not suggested again.
+const maxFreeRunRatio = 1.5
+
 // SuggestionKind is how a suggestion reaches its targets.
 type SuggestionKind string
 
 // The kinds of suggestion, in order of preference.
 const (
 	SuggestionRun          SuggestionKind = "run"
+	SuggestionFreeRun      SuggestionKind = "freeRun"
 	SuggestionWalk         SuggestionKind = "walk"
 	SuggestionNearestCells SuggestionKind = "nearestCells"
 	SuggestionNone         SuggestionKind = "none"
@@ -52,7 +57,7 @@ type PlannedRun struct {
 type Suggestion struct {
 	Kind    SuggestionKind
 	Targets []Target
-	// Route is set for SuggestionRun and SuggestionWalk.
+	// Route is set for SuggestionRun, SuggestionFreeRun and SuggestionWalk.
 	Route *PastRoute
 	// Session is set for SuggestionRun.
 	Session *PlannedRun
@@ -87,6 +92,19 @@ func suggest(targets []Target, routes []PastRoute, session *PlannedRun) (Suggest
 	}
 	group, err := findNearestGroup(targets, origin)
 	return Suggestion{Kind: SuggestionNearestCells, Targets: group}, err
+}
+
+// suggestFreeRun returns the best route of a usual distance for a user without a plan. Route is nil
+// when none passes a target.
+func suggestFreeRun(targets []Target, routes []PastRoute) Suggestion {
+	if len(routes) == 0 {
+		return Suggestion{}
+	}
+	byDistance := slices.SortedFunc(slices.Values(routes), func(a, b PastRoute) int { return cmp.Compare(a.DistanceM, b.DistanceM) })
+	medianDistanceM := byDistance[(len(routes)-1)/2].DistanceM
+	freeRun := findBestRoute(targets, routes, max(maxWalkDistanceM, int(maxFreeRunRatio*float64(medianDistanceM))))
+	freeRun.Kind = SuggestionFreeRun
+	return freeRun
 }
 
 // findBestRoute returns the route within maxDistanceM that passes the most targets, preferring any

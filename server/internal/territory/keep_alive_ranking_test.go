@@ -118,3 +118,12 @@ func TestSuggestFallsBackToTheGroupNearestToTheLastStart(t *testing.T) {
 	require.NoError(t, err)
 	require.Equal(t, Suggestion{Kind: SuggestionNearestCells, Targets: nearGroup}, suggestion)
 }
+
+func TestSuggestFreeRunLeavesOutAnExceptionalDistance(t *testing.T) {
+	cells := listAdjacentCells(t)
+	routes := []PastRoute{buildRoute(6000), buildRoute(6000), buildRoute(6000), buildRoute(9001, cells[:3]...), buildRoute(9000, cells[0])}
+
+	suggestion := suggestFreeRun(buildAtRisk(2, cells[:3]...), routes)
+
+	require.Equal(t, 9000, suggestion.Route.DistanceM)
+}

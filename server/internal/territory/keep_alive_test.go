@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"stridehold/server/internal/account"
 	"stridehold/server/internal/apitest"
 	"stridehold/server/internal/httpapi/generated"
 	"stridehold/server/internal/training"
@@ -70,6 +71,27 @@ func TestKeepAliveOffersTheCellsThemselvesWhenEveryRouteIsTooLong(t *testing.T) 
 	require.Equal(t, generated.KeepAliveKindNearestCells, keepAlive.Kind)
 	require.Nil(t, keepAlive.Route)
 	require.Len(t, keepAlive.Targets, 40)
+}
+
+func TestKeepAliveOffersMyRouteAsAFreeRunWithoutAPlan(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner()
+	workout := runner.UploadWorkout(server.BuildRunThrough(server.ListCellsInLine(apitest.Lisbon, 40)))
+	server.Clock.Advance(12 * day)
+
+	keepAlive := getKeepAlive(runner, "")
+
+	require.Equal(t, generated.KeepAliveKindFreeRun, keepAlive.Kind)
+	require.Equal(t, workout.ID, keepAlive.Route.WorkoutID)
+}
+
+func TestKeepAliveOffersNoFreeRunToAnUnclearedRunner(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner(func(user *account.User) { user.Anamnesis.Answers.HasHeartCondition = true })
+	runner.UploadWorkout(server.BuildRunThrough(server.ListCellsInLine(apitest.Lisbon, 5)))
+	server.Clock.Advance(12 * day)
+
+	require.Equal(t, generated.KeepAliveKindWalk, getKeepAlive(runner, "").Kind)
 }
 
 func TestKeepAliveTargetsCellsThatARivalTook(t *testing.T) {

@@ -37,7 +37,11 @@ export function KeepAlivePanel({ keepAlive }) {
           {sessionDay ? (
             <Pill icon={Check} tone="success" label={t('keepAlive.fits', { day: sessionDay })} />
           ) : (
-            <Pill icon={Footprints} tone="accent" label={t('keepAlive.walkCounts')} />
+            <Pill
+              icon={Footprints}
+              tone="accent"
+              label={t(keepAlive.kind === 'walk' ? 'keepAlive.walkCounts' : 'keepAlive.anyPace')}
+            />
           )}
         </PillRow>
       ) : null}

@@ -79,6 +79,19 @@ describe('keep-alive', () => {
     expect(destinations).toEqual([{ name: 'SessionDetail', params: { sessionId: session.id } }]);
   });
 
+  test('a runner without a plan follows the suggested route as a free run', async () => {
+    const keepAlive = buildKeepAlive({ kind: 'freeRun', session: undefined });
+    const { destinations } = await renderMap({
+      records: { 'GET /territory/keep-alive': keepAlive },
+    });
+
+    await pressButton('Follow this route');
+
+    expect(destinations).toEqual([
+      { name: 'StartWorkout', params: { routeWorkoutId: KEEP_ALIVE_WORKOUT_ID } },
+    ]);
+  });
+
   test('the suggested route is drawn', async () => {
     await renderMap();
     await screen.findByText('5 cells fade by Friday');

@@ -74,7 +74,11 @@ export function TerritorySheet({ territory, onShowCells, onClose }) {
           </Card>
         </>
       ) : null}
-      <Notice icon={Info} title={t('sheet.rulesTitle')} message={t('sheet.rules')} />
+      <Notice
+        icon={Info}
+        title={t('sheet.rulesTitle')}
+        message={t('sheet.rules', { distance: t(`sheet.captureDistance.${units.system}`) })}
+      />
     </Sheet>
   );
 }
