@@ -33,6 +33,16 @@ export function formatArea(areaKm2, units) {
   return formatNumber(area, area < 1 ? 2 : 1);
 }
 
+/**
+ * Returns the i18n context that words what passing a guide's targets achieves.
+ * @param {import('../data/generated/schema').KeepAliveTarget[]} targets Not empty.
+ * @returns {'atRisk' | 'lost' | 'mixed'}
+ */
+export function getTargetContext(targets) {
+  const { reason } = targets[0];
+  return targets.every(target => target.reason === reason) ? reason : 'mixed';
+}
+
 function formatHeadline({ atRiskCount, lostCount, lastExpiresOn }, nowMs) {
   if (atRiskCount === 0) {
     return i18n.t('territory:keepAlive.lostTitle', { count: lostCount });

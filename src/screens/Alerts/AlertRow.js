@@ -36,8 +36,13 @@ function LostCells({ h3Indexes, state }) {
   return <RouteThumbnail cells={cells} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />;
 }
 
-/** @param {{alert: import('../../data/generated/schema').Alert, isNew: boolean}} props */
-export function AlertRow({ alert, isNew }) {
+/**
+ * @param {object} props
+ * @param {import('../../data/generated/schema').Alert} props.alert
+ * @param {boolean} props.isNew
+ * @param {import('../../data/generated/schema').LostCell[]} props.lostCells Not yet won back.
+ */
+export function AlertRow({ alert, isNew, lostCells }) {
   const { t } = useTranslation('alerts');
   const { clock } = useServices();
   const { colors, isLargeText, isNarrow } = useTheme();
@@ -50,6 +55,7 @@ export function AlertRow({ alert, isNew }) {
   }
   const { Icon, selectColor, cellState } = APPEARANCES[alert.kind];
   const { title, target } = describeAlert(alert);
+  const lostCount = lostCells.filter(cell => alert.h3Indexes.includes(cell.h3Index)).length;
 
   return (
     <Card onPress={() => openScreen(target.screen, target.params)} style={styles.row}>
@@ -67,9 +73,9 @@ export function AlertRow({ alert, isNew }) {
           <Text variant="caption" color="textSecondary">
             {formatTimeAgo(alert.createdAt, clock.now())}
           </Text>
-          {alert.kind === 'invasion' ? (
+          {alert.kind === 'invasion' && lostCount > 0 ? (
             <Text variant="captionStrong" color="accentText">
-              {t('winBack', { count: alert.h3Indexes.length })}
+              {t('winBack', { count: lostCount })}
             </Text>
           ) : null}
         </View>

@@ -11,6 +11,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { useOpenScreen } from '../../components/useOpenScreen';
 import { useAlertPagesInfiniteQuery, useMarkAlertsReadMutation } from '../../data/api/alerts';
+import { useGetTerritoryQuery } from '../../data/api/territory';
 import { AlertRow } from './AlertRow';
 
 /** Marks the alerts read once they are on screen, and returns the ids that were new this visit. */
@@ -40,12 +41,13 @@ export function AlertsScreen() {
   const openScreen = useOpenScreen();
   const query = useAlertPagesInfiniteQuery({});
   const newIds = useNewAlertIds(query);
+  const lostCells = useGetTerritoryQuery().currentData?.lostCells ?? [];
 
   return (
     <Screen isScrollable={false} header={<TopBar />}>
       <PagedList
         query={query}
-        extraData={newIds}
+        extraData={[newIds, lostCells]}
         header={<PageTitle title={t('alerts')} />}
         skeleton={<SkeletonRows count={6} height={72} />}
         empty={
@@ -57,7 +59,11 @@ export function AlertsScreen() {
           />
         }
         renderItem={({ item }) => (
-          <AlertRow alert={item} isNew={!item.isRead || newIds.includes(item.id)} />
+          <AlertRow
+            alert={item}
+            isNew={!item.isRead || newIds.includes(item.id)}
+            lostCells={lostCells}
+          />
         )}
       />
     </Screen>

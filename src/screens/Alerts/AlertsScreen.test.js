@@ -1,15 +1,27 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
-import { buildAlert, INVADED_CELLS, RIVAL } from '../../../test/builders/territory';
+import {
+  buildAlert,
+  buildLostCells,
+  buildTerritory,
+  INVADED_CELLS,
+  RIVAL,
+} from '../../../test/builders/territory';
 import { renderScreen } from '../../../test/renderScreen';
 import { AlertsScreen } from './AlertsScreen';
 
 const POST_ID = '66666666-6666-4666-8666-666666666666';
 
-function renderAlerts(alerts, markRecord = { unreadCount: 0 }) {
-  const records = { 'GET /alerts': { items: alerts }, 'POST /alerts/read': markRecord };
-  return renderScreen(AlertsScreen, { records });
+function renderAlerts(alerts, records) {
+  return renderScreen(AlertsScreen, {
+    records: {
+      'GET /alerts': { items: alerts },
+      'POST /alerts/read': { unreadCount: 0 },
+      'GET /territory': buildTerritory(),
+      ...records,
+    },
+  });
 }
 
 test.each([
@@ -40,11 +52,24 @@ test.each([
   expect(destinations).toEqual([{ name, params }]);
 });
 
+test('an invasion offers to win back the cells that are still lost', async () => {
+  const territory = buildTerritory({ lostCells: buildLostCells().slice(0, 1) });
+  await renderAlerts([buildAlert({ isRead: true })], { 'GET /territory': territory });
+  expect(await screen.findByText('Win it back')).toBeOnTheScreen();
+});
+
+test('an invasion whose cells were won back offers nothing', async () => {
+  await renderAlerts([buildAlert({ isRead: true })]);
+  await screen.findByText('Inês took 3 of your cells');
+  expect(screen.queryByText(/Win (it|them) back/)).toBeNull();
+});
+
 test('an unread alert is marked read and stays highlighted during the visit', async () => {
   let isRead = false;
   const { api } = await renderScreen(AlertsScreen, {
     records: {
       'GET /alerts': () => ({ items: [buildAlert({ isRead })] }),
+      'GET /territory': buildTerritory(),
       'POST /alerts/read': () => {
         isRead = true;
         return { unreadCount: 0 };
@@ -56,7 +81,7 @@ test('an unread alert is marked read and stays highlighted during the visit', as
 });
 
 test('a failure to mark alerts read is not retried in a loop', async () => {
-  const { api } = await renderAlerts([buildAlert()], buildErrorRecord());
+  const { api } = await renderAlerts([buildAlert()], { 'POST /alerts/read': buildErrorRecord() });
   await userEvent.press(await screen.findByText('New'));
   expect(api.getRequests('POST /alerts/read')).toHaveLength(1);
 });

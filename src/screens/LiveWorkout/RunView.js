@@ -11,6 +11,7 @@ import { RunMap } from '../../components/recording/RunMap';
 import { Screen } from '../../components/Screen';
 import { StatRow } from '../../components/Stat';
 import { useRecordingField } from '../../data/useRecording';
+import { getTargetContext } from '../../format/territory';
 import { createThemedStyles, useTheme } from '../../theme';
 import { BlockHeader, SessionBars } from './BlockProgress';
 import { RunControls } from './Controls';
@@ -44,17 +45,21 @@ function CellPills() {
   const styles = useStyles();
   const cells = useRecordingField('cells');
   const targets = useRecordingField('plan').guide?.targets ?? [];
-  const savedCount = targets.filter(target => cells.includes(target.h3Index)).length;
-  const isEverySaved = savedCount === targets.length;
+  const reachedCount = targets.filter(target => cells.includes(target.h3Index)).length;
+  const isEveryReached = reachedCount === targets.length;
 
   return (
     <View style={styles.pills}>
       <Pill icon={Hexagon} tone="accent" label={t('live.cells', { count: cells.length })} />
       {targets.length > 0 ? (
         <Pill
-          icon={isEverySaved ? CircleCheck : Hourglass}
-          tone={isEverySaved ? 'success' : 'warning'}
-          label={t('live.targetsSaved', { savedCount, count: targets.length })}
+          icon={isEveryReached ? CircleCheck : Hourglass}
+          tone={isEveryReached ? 'success' : 'warning'}
+          label={t('live.targetsReached', {
+            context: getTargetContext(targets),
+            reachedCount,
+            count: targets.length,
+          })}
         />
       ) : null}
     </View>

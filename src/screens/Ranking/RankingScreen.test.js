@@ -49,7 +49,7 @@ test.each([
   [{ rank: 11, pointsToNextRank: 1, pointsToBadge: 1 }, /You1 point from the top 10 badge/],
   [{ rank: 4, pointsToNextRank: 1200 }, /1,200 points from number 3/],
   [{ rank: 1 }, /You’re in the lead/],
-  [{}, /Capture a cell to join/],
+  [{}, /Pass through any cell to join/],
 ])('pins the standing %j', async (standing, expectedText) => {
   await renderRanking(
     buildRanking({ standing: { runner: VIEWER, points: 615, cellCount: 47, ...standing } }),

@@ -12,6 +12,7 @@ import { RunMap } from '../../components/recording/RunMap';
 import { Text } from '../../components/Text';
 import { WorkoutBars } from '../../components/WorkoutBars';
 import { buildSessionBars } from '../../format/session';
+import { getTargetContext } from '../../format/territory';
 import { createThemedStyles } from '../../theme';
 
 function PlanBars({ blocks }) {
@@ -45,7 +46,10 @@ export function OutdoorPreview({ plan: { blocks, guide }, signal: { quality, pos
         <Notice
           tone="warning"
           icon={Hourglass}
-          title={t('start.targets', { count: guide.targets.length })}
+          title={t('start.targets', {
+            context: getTargetContext(guide.targets),
+            count: guide.targets.length,
+          })}
           message={t(guide.route ? 'start.followRoute' : 'start.findTargets')}
         />
       ) : null}

@@ -83,6 +83,17 @@ test('the keep-alive route and its targets go into the recording', async () => {
   });
 });
 
+test.each([
+  [['lost', 'lost'], '2 cells to win back'],
+  [['atRisk', 'lost'], '2 cells to save or win back'],
+])('keep-alive targets %j read "%s"', async (reasons, expectedTitle) => {
+  const targets = reasons.map((reason, index) => ({ ...buildKeepAlive().targets[index], reason }));
+
+  await renderStart({ records: { 'GET /territory/keep-alive': buildKeepAlive({ targets }) } });
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('the voice can be turned off without a network', async () => {
   const { services, runner } = await renderStart();
   await perform(() => services.network.setOnline(false));

@@ -31,7 +31,10 @@ export function PointsCard({ workout }) {
   const { cellCounts, pointsEarned } = workout;
   const remarks = [
     pointsEarned === 0 && t('rewards.seasonEnded'),
-    cellCounts.refreshed > 0 && t('rewards.refreshed', { count: cellCounts.refreshed }),
+    // Without saved cells, the refreshed ones have a tile.
+    cellCounts.saved > 0 &&
+      cellCounts.refreshed > 0 &&
+      t('rewards.refreshedCount', { count: cellCounts.refreshed }),
     cellCounts.superseded > 0 && t('rewards.superseded', { count: cellCounts.superseded }),
   ].filter(Boolean);
 
@@ -62,9 +65,11 @@ export function Rewards({ workout }) {
     ) : null;
   }
   const { mine, rival, atRisk } = colors.cells;
+  const keptTile =
+    workout.cellCounts.saved > 0 ? { saved: atRisk } : { refreshed: colors.blocks.easy };
   return (
     <View style={styles.tiles}>
-      {Object.entries({ captured: mine, retaken: rival, saved: atRisk }).map(([key, color]) => (
+      {Object.entries({ captured: mine, retaken: rival, ...keptTile }).map(([key, color]) => (
         <RewardTile
           key={key}
           color={color}

@@ -37,7 +37,7 @@ export function WorkoutSummaryScreen({ route }) {
     <Screen
       header={<TopBar title={t('summary.title')} />}
       footer={
-        isJustFinished ? <Button title={t('done')} onPress={() => openScreen('Plan')} /> : null
+        isJustFinished ? <Button title={t('done')} onPress={() => openScreen('Tabs')} /> : null
       }
       onRefresh={isQueued ? undefined : query.refetch}
     >

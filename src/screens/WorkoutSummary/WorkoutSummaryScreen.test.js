@@ -47,6 +47,12 @@ describe('a stored workout', () => {
     }
   });
 
+  test('a run through cells that were already mine shows them as refreshed', async () => {
+    await renderSummary(buildCapture({ refreshed: 8 }));
+
+    expect(screen.getByLabelText('8 refreshed')).toBeOnTheScreen();
+  });
+
   test('shows the cells and XP that it earned', async () => {
     await renderSummary();
 
@@ -196,6 +202,15 @@ describe('GPX export', () => {
 
 describe('a workout on the phone', () => {
   const refusal = { status: 'refused', error: { code: 'body_too_large', status: 413 } };
+
+  test('Done returns to the tab where the workout began', async () => {
+    const records = { [UPLOAD_ROUTE]: buildErrorRecord() };
+    const { destinations } = await renderSummary({}, { prepare: storeQueuedWorkout, records });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
+
+    expect(destinations).toEqual([{ name: 'Tabs' }]);
+  });
 
   test('shows its own figures until the upload succeeds', async () => {
     const records = { [UPLOAD_ROUTE]: buildErrorRecord() };
