@@ -37,5 +37,5 @@ const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
     gap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  title: { maxWidth: '100%' },
+  title: { maxWidth: '100%', paddingHorizontal: spacing.xs },
 }));

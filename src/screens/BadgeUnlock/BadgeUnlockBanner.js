@@ -12,6 +12,8 @@ import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, InkTheme } from '../../theme';
 
 const VISIBLE_DURATION_MS = 6000;
+// Below the top bar's buttons and the toast of the action that earned the badge.
+const TOP_OFFSET = 68;
 
 function Banner({ badges, onDismiss }) {
   const { t } = useTranslation('community');
@@ -34,7 +36,7 @@ function Banner({ badges, onDismiss }) {
   }
 
   return (
-    <Animated.View entering={FadeInUp} style={[styles.banner, { top: insets.top }]}>
+    <Animated.View entering={FadeInUp} style={[styles.banner, { top: insets.top + TOP_OFFSET }]}>
       <Card isList style={styles.card}>
         <ListRow
           leading={<BadgeArt badge={badges[0]} size={48} />}

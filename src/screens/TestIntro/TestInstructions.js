@@ -17,7 +17,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { WalkingPlanButton } from '../../components/WalkingPlanButton';
 import { TEST_DURATIONS_SEC } from '../../data/fitnessTest';
-import { useUnits } from '../../data/useCurrentUser';
+import { useCurrentUser, useUnits } from '../../data/useCurrentUser';
 import { useUploads } from '../../data/useUploads';
 import { formatClock, formatDate, formatDuration } from '../../format/time';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -60,6 +60,21 @@ function TestChoice({ testType, onChange }) {
   );
 }
 
+function WalkingOption() {
+  const { t } = useTranslation('training');
+  return (
+    <Card>
+      <View>
+        <Text variant="bodyStrong">{t('intro.notReady.title')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('intro.notReady.message')}
+        </Text>
+      </View>
+      <WalkingPlanButton isSmall variant="tinted" />
+    </Card>
+  );
+}
+
 /** Leads to a test that is still on the phone, or measured but neither saved nor discarded. */
 function OpenTestNotice({ openTestId }) {
   const { t } = useTranslation('training');
@@ -90,6 +105,7 @@ export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
   const { blocks } = useTheme().colors;
   const units = useUnits();
   const { lastTest, warmUp, hasPlan, openTestId } = eligibility;
+  const isNewToRunning = useCurrentUser().trainingPreferences.weeklyRunMinutes === 0;
 
   const warmUpSec = warmUp.reduce((totalSec, block) => totalSec + block.durationSec, 0);
   const subtitle = lastTest
@@ -103,6 +119,7 @@ export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
     <>
       <PageTitle title={t(lastTest ? 'intro.retestTitle' : 'intro.title')} subtitle={subtitle} />
       <OpenTestNotice openTestId={openTestId} />
+      {!hasPlan && isNewToRunning ? <WalkingOption /> : null}
       <TestChoice testType={testType} onChange={onTestTypeChange} />
       <Notice
         tone="warning"
@@ -132,17 +149,7 @@ export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
           subtitle={t('intro.pacing.message')}
         />
       </Card>
-      {hasPlan ? null : (
-        <Card>
-          <View>
-            <Text variant="bodyStrong">{t('intro.notReady.title')}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t('intro.notReady.message')}
-            </Text>
-          </View>
-          <WalkingPlanButton isSmall variant="tinted" />
-        </Card>
-      )}
+      {hasPlan || isNewToRunning ? null : <WalkingOption />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
+import { buildUser } from '../../../test/builders/account';
 import { buildPlan } from '../../../test/builders/plan';
 import { buildEligibility, buildTestSummary, TEST_ID } from '../../../test/builders/training';
 import { renderScreen } from '../../../test/renderScreen';
@@ -26,6 +27,17 @@ test('a retest has the length of the last test', async () => {
   await renderIntro({ hasPlan: true, lastTest: buildTestSummary({ type: '5min' }) });
 
   expect(await screen.findByRole('radio', { name: '5 minutes' })).toBeChecked();
+});
+
+test('someone who does not run yet sees the walking plan before the test', async () => {
+  const trainingPreferences = { ...buildUser().trainingPreferences, weeklyRunMinutes: 0 };
+  await renderScreen(TestIntroScreen, {
+    user: buildUser({ trainingPreferences }),
+    records: { 'GET /tests/eligibility': buildEligibility() },
+  });
+
+  const [firstText] = await screen.findAllByText(/Not ready to run all-out|It measures your MAS/);
+  expect(firstText).toHaveTextContent('Not ready to run all-out?');
 });
 
 test('lists the symptoms to stop for', async () => {

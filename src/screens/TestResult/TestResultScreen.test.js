@@ -57,6 +57,15 @@ function renderOfflineResult(uploadRecord) {
   });
 }
 
+test('a runner with the Health goal sees no race longer than 5 km', async () => {
+  await renderResult(buildFitnessTest(), {
+    user: buildUser({ goal: { type: 'health' }, level: 1 }),
+  });
+
+  expect(await screen.findByText('5 km')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(10 km|Half marathon|Marathon)$/)).toBeNull();
+});
+
 test('counts up to the MAS, distance and VO₂max', async () => {
   const { services } = await renderResult(buildFitnessTest());
   await screen.findByText('6-minute test');
