@@ -75,5 +75,10 @@ export function BadgeUnlockBanner() {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   banner: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-  card: { backgroundColor: colors.control, boxShadow: `0 8px 24px ${colors.scrim}` },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.accentText,
+    backgroundColor: colors.control,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
 }));
