@@ -17,6 +17,11 @@ export function useUpload(id) {
   return useAllUploads().find(upload => upload.id === id);
 }
 
+/** @returns {import('../recording/upload').Upload | undefined} Also after its upload. */
+export function useLatestUpload() {
+  return useAllUploads().at(-1);
+}
+
 /** @returns {{retry: (id: string) => Promise<void>, discard: (id: string) => Promise<void>}} */
 export function useUploadQueue() {
   return useRecorder().queue;

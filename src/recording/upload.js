@@ -17,6 +17,7 @@ import { createSnapshot } from './snapshot';
  * @typedef {object} UploadFigures What the phone measured, to show until the server answers.
  * @property {string} [type]
  * @property {string} [title]
+ * @property {boolean} [isTestWarmUp]
  * @property {string} startedAt
  * @property {number} durationSec
  * @property {number} runDurationSec
@@ -88,6 +89,7 @@ export function createUpload(clock, recorder, typedDistanceM) {
     figures: {
       type: plan.type,
       title: plan.title,
+      isTestWarmUp: plan.isTestWarmUp,
       startedAt: new Date(endedAtMs - elapsedMs).toISOString(),
       durationSec,
       runDurationSec,

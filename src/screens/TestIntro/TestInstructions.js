@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Route from 'lucide-react-native/icons/route';
@@ -19,8 +18,9 @@ import { WalkingPlanButton } from '../../components/WalkingPlanButton';
 import { TEST_DURATIONS_SEC } from '../../data/fitnessTest';
 import { useCurrentUser, useUnits } from '../../data/useCurrentUser';
 import { useUploads } from '../../data/useUploads';
-import { formatClock, formatDate, formatDuration } from '../../format/time';
+import { formatClock, formatDate } from '../../format/time';
 import { createThemedStyles, useTheme } from '../../theme';
+import { WarmUpRow } from './WarmUpRow';
 
 const DIAL_SIZE = 124;
 const LONGEST_TEST_SEC = Math.max(...Object.values(TEST_DURATIONS_SEC));
@@ -101,13 +101,11 @@ function OpenTestNotice({ openTestId }) {
 /** @param {{eligibility: import('../../data/generated/schema').TestEligibility}} props */
 export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
   const { t } = useTranslation('training');
-  const navigation = useNavigation();
   const { blocks } = useTheme().colors;
   const units = useUnits();
   const { lastTest, warmUp, hasPlan, openTestId } = eligibility;
   const isNewToRunning = useCurrentUser().trainingPreferences.weeklyRunMinutes === 0;
 
-  const warmUpSec = warmUp.reduce((totalSec, block) => totalSec + block.durationSec, 0);
   const subtitle = lastTest
     ? t('intro.retestSubtitle', {
         speed: units.formatSpeedWithUnit(lastTest.masKmh),
@@ -129,13 +127,7 @@ export function TestInstructions({ eligibility, testType, onTestTypeChange }) {
       />
       <SectionHeader title={t('intro.stepsTitle')} />
       <Card isList>
-        <ListRow
-          icon={Flame}
-          tint={blocks.mobility}
-          title={t('intro.warmUp.title')}
-          subtitle={t('intro.warmUp.message', { duration: formatDuration(warmUpSec) })}
-          onPress={() => navigation.navigate('StartWorkout', { isTestWarmUp: true })}
-        />
+        <WarmUpRow warmUp={warmUp} />
         <ListRow
           icon={Route}
           tint={blocks.easy}

@@ -1,8 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { buildErrorRecord } from '../../../dev/api/memoryApi';
+import { buildErrorRecord, PENDING } from '../../../dev/api/memoryApi';
 import { buildUser } from '../../../test/builders/account';
 import { buildPlan } from '../../../test/builders/plan';
 import { buildEligibility, buildTestSummary, TEST_ID } from '../../../test/builders/training';
+import { storeQueuedWorkout } from '../../../test/builders/workout';
 import { renderScreen } from '../../../test/renderScreen';
 import { TestIntroScreen } from './TestIntroScreen';
 
@@ -52,6 +53,24 @@ test('offers the guided warm-up with its length', async () => {
   await pressButton('12 min, with voice cues');
 
   expect(destinations).toEqual([{ name: 'StartWorkout', params: { isTestWarmUp: true } }]);
+});
+
+test.each([
+  [5, 'Warm-up done'],
+  [31, 'Do the guided warm-up'],
+])('%i minutes after the warm-up, its row reads "%s"', async (minutes, expectedTitle) => {
+  await renderScreen(TestIntroScreen, {
+    records: { 'GET /tests/eligibility': buildEligibility(), 'PUT /workouts/{workoutId}': PENDING },
+    prepare(services) {
+      const endedAt = new Date(services.clock.now() - minutes * 60000).toISOString();
+      return storeQueuedWorkout(services, {
+        body: { source: 'gps', endedAt, elapsedMs: 720000 },
+        figures: { isTestWarmUp: true, durationSec: 720 },
+      });
+    },
+  });
+
+  expect(await screen.findByText(expectedTitle)).toBeVisible();
 });
 
 test('leads to a test that is neither saved nor discarded', async () => {
