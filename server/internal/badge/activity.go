@@ -48,14 +48,18 @@ type Activity struct {
 	SessionCount         int
 	TestCount            int
 	LessonCount          int
+	// ReplacedWorkoutCount and ReplacedDistanceM are already in the sums, from the watch imports that
+	// this workout replaces.
+	ReplacedWorkoutCount int
+	ReplacedDistanceM    int
 }
 
 // listMetrics returns the activity's positive values and their names as parallel slices.
 func (a Activity) listMetrics() (names []string, values []int) {
 	capturedCellCount := a.NewCellCount + a.RetakenCellCount
 	valuesByName := map[string]int{
-		metricWorkouts:         a.WorkoutCount,
-		metricDistanceM:        a.DistanceM,
+		metricWorkouts:         a.WorkoutCount - a.ReplacedWorkoutCount,
+		metricDistanceM:        a.DistanceM - a.ReplacedDistanceM,
 		metricLongestRunM:      a.DistanceM,
 		metricSessions:         a.SessionCount,
 		metricTests:            a.TestCount,

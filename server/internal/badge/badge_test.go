@@ -2,7 +2,6 @@ package badge_test
 
 import (
 	"net/http"
-	"slices"
 	"testing"
 	"time"
 
@@ -22,22 +21,9 @@ func recordActivity(t *testing.T, server *apitest.Server, runner *apitest.Runner
 	require.NoError(t, badge.RecordActivity(server.DB, runner.User, server.Clock.Now(), activity))
 }
 
-func listBadges(runner *apitest.Runner) []generated.BadgeProgress {
-	return apitest.Decode[generated.BadgeList](runner.Get("/badges")).Items
-}
-
-// findBadge returns the newest edition of the badge called code.
-func findBadge(t *testing.T, runner *apitest.Runner, code string) generated.BadgeProgress {
-	t.Helper()
-	badges := listBadges(runner)
-	index := slices.IndexFunc(badges, func(item generated.BadgeProgress) bool { return item.Badge.Code == code })
-	require.GreaterOrEqual(t, index, 0, "badge %s is not listed", code)
-	return badges[index]
-}
-
 func listMonthlyEditions(runner *apitest.Runner) []string {
 	var editions []string
-	for _, item := range listBadges(runner) {
+	for _, item := range runner.ListBadges() {
 		if item.Badge.Category == generated.BadgeCategoryMonthly {
 			editions = append(editions, *item.Badge.Month+" "+item.Badge.Code)
 		}
@@ -48,7 +34,7 @@ func listMonthlyEditions(runner *apitest.Runner) []string {
 func TestCatalogueHasAtLeastTwentyPermanentBadgesInFourCategories(t *testing.T) {
 	categories := map[generated.BadgeCategory]bool{}
 	permanentCount := 0
-	for _, item := range listBadges(apitest.NewServer(t).CreateRunner()) {
+	for _, item := range apitest.NewServer(t).CreateRunner().ListBadges() {
 		if item.Badge.Month == nil {
 			categories[item.Badge.Category] = true
 			permanentCount++
@@ -90,7 +76,7 @@ func TestEveryMonthHasBadgesThatCanBeEarned(t *testing.T) {
 	}
 
 	assert.Len(t, listMonthlyEditions(runner), 24)
-	for _, item := range listBadges(runner) {
+	for _, item := range runner.ListBadges() {
 		isEarnedByActivity := item.Badge.Category != generated.BadgeCategorySeason
 		assert.Equal(t, isEarnedByActivity, item.Badge.Award != nil, item.Badge.Code)
 	}
@@ -103,7 +89,7 @@ func TestLockedBadgeShowsTheSumOfActivities(t *testing.T) {
 	recordActivity(t, server, runner, badge.Activity{NewCellCount: 7, RetakenCellCount: 2})
 	recordActivity(t, server, runner, badge.Activity{NewCellCount: 40})
 
-	progress := findBadge(t, runner, "neighbourhood")
+	progress := runner.FindBadge("neighbourhood")
 	assert.Equal(t, 49, progress.Value)
 	assert.Nil(t, progress.Badge.Award)
 }
@@ -115,7 +101,7 @@ func TestSingleRunBadgeCountsTheLongestRun(t *testing.T) {
 	recordActivity(t, server, runner, badge.Activity{DistanceM: 4000})
 	recordActivity(t, server, runner, badge.Activity{DistanceM: 3000})
 
-	assert.Equal(t, 4000, findBadge(t, runner, "high-five").Value)
+	assert.Equal(t, 4000, runner.FindBadge("high-five").Value)
 }
 
 func TestBadgeAwardsItsXPOnce(t *testing.T) {
@@ -139,7 +125,7 @@ func TestBadgeInsertedByAnEditorIsAwarded(t *testing.T) {
 
 	recordActivity(t, server, runner, badge.Activity{WorkoutCount: 3})
 
-	assert.NotNil(t, findBadge(t, runner, "hat-trick").Badge.Award)
+	assert.NotNil(t, runner.FindBadge("hat-trick").Badge.Award)
 }
 
 func TestOnlyEarnedMonthlyBadgesOutlastTheirMonth(t *testing.T) {
@@ -160,7 +146,7 @@ func TestEarnedEditionOfAPastMonthStaysAtItsTarget(t *testing.T) {
 
 	server.Clock.Set(time.Date(2027, time.February, 1, 0, 0, 0, 0, time.UTC))
 
-	assert.Equal(t, 12, findBadge(t, runner, "frost-runner").Value)
+	assert.Equal(t, 12, runner.FindBadge("frost-runner").Value)
 }
 
 func TestNextYearsEditionStartsFromZero(t *testing.T) {
@@ -171,7 +157,7 @@ func TestNextYearsEditionStartsFromZero(t *testing.T) {
 	server.Clock.Set(time.Date(2028, time.January, 10, 0, 0, 0, 0, time.UTC))
 	recordActivity(t, server, runner, badge.Activity{WorkoutCount: 1})
 
-	progress := findBadge(t, runner, "frost-runner")
+	progress := runner.FindBadge("frost-runner")
 	assert.Equal(t, 1, progress.Value)
 	assert.Nil(t, progress.Badge.Award)
 }
@@ -183,18 +169,18 @@ func TestActivityCountsInTheUsersLocalMonth(t *testing.T) {
 
 	recordActivity(t, server, runner, badge.Activity{SessionCount: 1})
 
-	assert.Equal(t, 1, findBadge(t, runner, "steady-heart").Value)
+	assert.Equal(t, 1, runner.FindBadge("steady-heart").Value)
 }
 
 func TestUnlockIsUnseenUntilItsOwnerMarksIt(t *testing.T) {
 	server := apitest.NewServer(t)
 	runner, stranger := server.CreateRunner(), server.CreateRunner()
 	recordActivity(t, server, runner, badge.Activity{WorkoutCount: 1})
-	seen := generated.SeenBadges{AwardIds: []uuid.UUID{findBadge(t, runner, "first-stride").Badge.Award.ID}}
+	seen := generated.SeenBadges{AwardIds: []uuid.UUID{runner.FindBadge("first-stride").Badge.Award.ID}}
 
 	stranger.Post("/badges/seen", seen).RequireStatus(http.StatusNoContent)
-	assert.True(t, findBadge(t, runner, "first-stride").IsUnseen)
+	assert.True(t, runner.FindBadge("first-stride").IsUnseen)
 
 	runner.Post("/badges/seen", seen).RequireStatus(http.StatusNoContent)
-	assert.False(t, findBadge(t, runner, "first-stride").IsUnseen)
+	assert.False(t, runner.FindBadge("first-stride").IsUnseen)
 }

@@ -100,10 +100,7 @@ func newGenerator(input MonthInput) *generator {
 	history = selectRecords(history, time.Time{}, input.FirstDate)
 
 	g := &generator{profile: newProfile(input.Runner, history, input.StartDate), input: input, records: history}
-	g.weeklyRunSec = g.clampVolume(input.WeeklyRunSec)
-	if isRestartMonth(input) {
-		g.weeklyRunSec = min(g.weeklyRunSec, entryWeeklyRunMin*secPerMin)
-	}
+	g.weeklyRunSec = g.clampVolume(applyRestart(input))
 	g.selector = newExerciseSelector(input.Runner, input.Exercises, input.ChainProgress, nil)
 	g.layout = chooseLayout(g.profile, g.weeklyRunSec)
 	if g.goal == GoalFitness {

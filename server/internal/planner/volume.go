@@ -89,7 +89,7 @@ func CalculateNextVolume(input MonthInput, completionRate float64) VolumeChange 
 	completionPercent := int(math.Floor(completionRate*100 + 1e-9))
 	reasons := []Reason{newReason(code, "completionPercent", completionPercent)}
 
-	ruleSec := applyPercent(input.WeeklyRunSec, percent)
+	ruleSec := applyPercent(applyRestart(input), percent)
 	weeklyRunSec := newProfile(input.Runner, input.History, nextStartDate).clampVolume(ruleSec)
 	minutes := roundToInt(float64(weeklyRunSec) / secPerMin)
 	switch {
@@ -101,8 +101,16 @@ func CalculateNextVolume(input MonthInput, completionRate float64) VolumeChange 
 	return VolumeChange{WeeklyRunSec: weeklyRunSec, Reasons: reasons}
 }
 
-// isRestartMonth reports whether the runner returns from a long pause during
-// the month. With no run in the last four weeks, a first volume is the entry volume.
+// applyRestart returns input's weekly volume, lowered to the entry volume in a restart month: with
+// no run in the last four weeks, that is what a first volume would be.
+func applyRestart(input MonthInput) int {
+	if isRestartMonth(input) {
+		return min(input.WeeklyRunSec, entryWeeklyRunMin*secPerMin)
+	}
+	return input.WeeklyRunSec
+}
+
+// isRestartMonth reports whether the runner returns from a long pause during the month.
 func isRestartMonth(input MonthInput) bool {
 	return slices.ContainsFunc(input.Pauses, func(pause Pause) bool {
 		returnDate := addDays(pause.EndDate, 1)

@@ -10,13 +10,14 @@ import (
 
 	"stridehold/server/internal/account"
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/training"
 )
 
 // maxCandidateWorkouts keeps the ranking's cost independent of the length of a user's history.
 const maxCandidateWorkouts = 60
 
-// KeepAlive answers which outing saves a user's cells.
+// KeepAlive answers which run or walk saves a user's cells.
 type KeepAlive struct {
 	Suggestion
 	// AtRiskTargets holds every at-risk cell, earliest expiry first.
@@ -25,7 +26,7 @@ type KeepAlive struct {
 }
 
 // GetKeepAlive ranks userID's past routes for the session sessionID, or for the next planned run
-// when sessionID is nil.
+// when sessionID is nil. After reported chest pain or fainting it suggests nothing, not even a walk.
 func (s *Service) GetKeepAlive(ctx context.Context, userID uuid.UUID, sessionID *uuid.UUID) (KeepAlive, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	user, err := account.FindUser(db, userID)
@@ -38,6 +39,9 @@ func (s *Service) GetKeepAlive(ctx context.Context, userID uuid.UUID, sessionID 
 	}
 	targets, err := listTargets(db, user, now)
 	if err != nil || len(targets) == 0 {
+		return KeepAlive{Suggestion: Suggestion{Kind: SuggestionNone}}, err
+	}
+	if hasSymptoms, err := training.HasSymptomsPause(db, userID); err != nil || hasSymptoms {
 		return KeepAlive{Suggestion: Suggestion{Kind: SuggestionNone}}, err
 	}
 	routes, err := listPastRoutes(db, userID)
@@ -74,7 +78,7 @@ func findPlannedRun(db *gorm.DB, user account.User, sessionID *uuid.UUID, now ti
 	} else if session, err = training.FindSession(db, user.ID, *sessionID); err == nil && session == nil {
 		err = apierror.NotFound("session")
 	}
-	if err != nil || session == nil {
+	if err != nil || session == nil || session.Status != planner.StatusPlanned {
 		return nil, err
 	}
 	return &PlannedRun{ID: session.ID, ScheduledDate: session.ScheduledDate, DistanceM: session.EstimateDistanceM()}, nil

@@ -111,3 +111,20 @@ func TestKeepAliveRefusesAnUnknownSession(t *testing.T) {
 
 	runner.Get("/territory/keep-alive?sessionId="+uuid.NewString()).RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestKeepAliveSuggestsNothingAfterWarningSymptoms(t *testing.T) {
+	runner, _, _ := runCellsAndLetThemAge(apitest.NewServer(t), 5)
+
+	runner.Post("/check-ins", map[string]any{"hasWarningSymptoms": true}).RequireStatus(http.StatusOK)
+
+	require.Equal(t, generated.KeepAliveKindNone, getKeepAlive(runner, "").Kind)
+}
+
+func TestKeepAliveOffersNoRunForASkippedSession(t *testing.T) {
+	runner, _, _ := runCellsAndLetThemAge(apitest.NewServer(t), 5)
+	sessionID := getKeepAlive(runner, "").Session.ID.String()
+
+	runner.Put("/sessions/"+sessionID+"/skip", nil).RequireStatus(http.StatusOK)
+
+	require.Equal(t, generated.KeepAliveKindWalk, getKeepAlive(runner, "?sessionId="+sessionID).Kind)
+}

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/planner"
@@ -35,6 +36,12 @@ func (Pause) TableName() string { return "plan_pauses" }
 // overlaps reports whether a day from firstDate to lastDate is paused.
 func (p Pause) overlaps(firstDate, lastDate time.Time) bool {
 	return !p.StartDate.After(lastDate) && (p.EndDate == nil || !p.EndDate.Before(firstDate))
+}
+
+// HasSymptomsPause reports whether userID has reported warning symptoms and has not been cleared since.
+func HasSymptomsPause(tx *gorm.DB, userID uuid.UUID) (bool, error) {
+	pause, err := findFirst[Pause](tx.Where("user_id = ? AND reason = ? AND end_date IS NULL", userID, PauseSymptoms))
+	return pause != nil, err
 }
 
 // PausePlan pauses the plan from today until endDate, or until ResumePlan when endDate is nil.

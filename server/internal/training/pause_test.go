@@ -131,3 +131,22 @@ func TestPainInACheckInChangesTodaysSession(t *testing.T) {
 
 	assert.NotContains(t, listStrengthIDs(runner.getSessionOn("2027-01-07").Blocks), "split-squat")
 }
+
+func TestLongPauseThatEndsEarlyKeepsTheVolume(t *testing.T) {
+	runner := newTestedTrainee(t)
+	runner.pausePlan(jsonBody{"reason": "injury", "endDate": "2027-02-01"})
+	runner.setDate("2027-01-08")
+
+	runner.resumePlan()
+
+	assert.Equal(t, 120*60, runner.getPlan().WeeklyRunSec)
+}
+
+func TestLongPauseRestartsTheVolumeWithoutARequestInItsMonth(t *testing.T) {
+	runner := newTestedTrainee(t, accounttest.WithPremium())
+	runner.pausePlan(jsonBody{"reason": "injury", "endDate": "2027-02-01"})
+
+	runner.setDate("2027-02-04")
+
+	assert.LessOrEqual(t, runner.getPlan().WeeklyRunSec, 90*60)
+}

@@ -53,7 +53,7 @@ func (s *state) loadPrompts() ([]Prompt, error) {
 
 	var dates activityDates
 	err := s.db.Raw(`
-		SELECT greatest(min(start_date), (SELECT max(local_date) FROM workouts WHERE user_id = $1)) AS workout_date,
+		SELECT greatest(min(start_date), (SELECT max(local_date) FROM workouts WHERE user_id = $1 AND status = 'finished')) AS workout_date,
 		       greatest(min(start_date), (SELECT max(local_date) FROM check_ins WHERE user_id = $1)) AS check_in_date,
 		       greatest(min(start_date), (SELECT max(local_date) FROM weight_entries WHERE user_id = $1)) AS weight_date
 		FROM plans WHERE user_id = $1`, s.user.ID).Scan(&dates).Error

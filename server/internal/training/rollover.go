@@ -85,29 +85,49 @@ func (s *state) catchUp() error {
 // endMonth stores the outcome and, for a premium user, starts the next month on the anniversary.
 func (s *state) endMonth() error {
 	ended := s.plan
-	anniversary := addDays(ended.EndDate, 1)
-	input, err := s.loadMonthInput(*ended, anniversary)
-	if err != nil {
+	var err error
+	if ended.Outcome, err = s.calculateOutcome(*ended); err != nil {
 		return err
 	}
-	completion := planner.CalculateCompletion(input)
-	change := planner.CalculateNextVolume(input, completion.Rate)
 	ended.Status = PlanCompleted
-	ended.Outcome = &Outcome{
-		DoneCount:        completion.DoneCount,
-		PlannedCount:     completion.PlannedCount,
-		NextWeeklyRunSec: change.WeeklyRunSec,
-		Reasons:          change.Reasons,
-	}
 	if !s.user.IsPremium(s.now) {
 		return s.db.Save(ended).Error
 	}
 	return s.startMonth(Plan{
 		MonthIndex:   ended.MonthIndex + 1,
 		AnchorDate:   ended.AnchorDate,
-		StartDate:    anniversary,
-		WeeklyRunSec: change.WeeklyRunSec,
+		StartDate:    addDays(ended.EndDate, 1),
+		WeeklyRunSec: ended.Outcome.NextWeeklyRunSec,
 	})
+}
+
+func (s *state) calculateOutcome(ended Plan) (*Outcome, error) {
+	input, err := s.loadMonthInput(ended, addDays(ended.EndDate, 1))
+	if err != nil {
+		return nil, err
+	}
+	completion := planner.CalculateCompletion(input)
+	change := planner.CalculateNextVolume(input, completion.Rate)
+	return &Outcome{
+		DoneCount:        completion.DoneCount,
+		PlannedCount:     completion.PlannedCount,
+		NextWeeklyRunSec: change.WeeklyRunSec,
+		Reasons:          change.Reasons,
+	}, nil
+}
+
+// recalculateOutcome updates the outcome of ended, and the volume of the active month unless a
+// pause, a test or a profile change has set it since. The caller rebuilds the sessions.
+func (s *state) recalculateOutcome(ended *Plan) error {
+	outcome, err := s.calculateOutcome(*ended)
+	if err != nil {
+		return err
+	}
+	if s.plan.MonthIndex == ended.MonthIndex+1 && s.plan.WeeklyRunSec == ended.Outcome.NextWeeklyRunSec {
+		s.plan.WeeklyRunSec = outcome.NextWeeklyRunSec
+	}
+	ended.Outcome = outcome
+	return s.db.Save(ended).Error
 }
 
 // buildUnlockedMonth returns the month that a subscription would start today. A long wait at the

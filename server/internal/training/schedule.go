@@ -123,7 +123,11 @@ func (s *state) generateMonth(firstDate time.Time) ([]Session, error) {
 
 	masKmh := s.getMasKmh()
 	s.plan.Goal, s.plan.Level = input.Runner.ResolveGoal(), input.Runner.ResolveLevel()
-	s.plan.GeneratedOn, s.plan.WeeklyRunSec = s.today, month.WeeklyRunSec
+	s.plan.GeneratedOn = s.today
+	// A current pause may end early, so the restart that its planned length implies is not stored.
+	if s.getCurrentPause() == nil {
+		s.plan.WeeklyRunSec = month.WeeklyRunSec
+	}
 	s.plan.Reasons = append([]planner.Reason{}, month.Reasons...)
 	s.plan.BasedOnTestID = nil
 	if masKmh > 0 {

@@ -85,8 +85,9 @@ func (s Session) IsMoved() bool {
 
 // IsCompletedBy reports whether a workout of durationSec, runSec of it in run blocks, completes
 // the session. The run alone counts too, because a watch records no strength or mobility blocks.
+// Only a saved test completes a test session.
 func (s Session) IsCompletedBy(durationSec, runSec int) bool {
-	if s.Status == planner.StatusDone {
+	if s.Status == planner.StatusDone || s.Type == planner.TypeTest {
 		return false
 	}
 	return planner.IsSessionDone(s.GetDurationSec(), durationSec) ||

@@ -12,7 +12,6 @@ import (
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/badge"
 	"stridehold/server/internal/planner"
-	"stridehold/server/internal/xp"
 )
 
 // maxUnconfirmedGainPercent is the largest rise in MAS that is saved without a confirmation.
@@ -186,9 +185,7 @@ func (s *state) completeTestSession(test FitnessTest) error {
 	if err := s.completeSession(*session, test.LocalDate); err != nil {
 		return err
 	}
-	_, err = xp.Award(s.db, xp.Entry{
-		UserID: s.user.ID, Source: xp.SourceSession, SourceID: session.ID.String(), Amount: SessionXP, AwardedAt: test.TakenAt,
-	})
+	_, err = RewardSession(s.db, s.user, session.ID, test.TakenAt)
 	return err
 }
 

@@ -167,6 +167,15 @@ func TestRetestCompletesThePlansTestSession(t *testing.T) {
 	assert.Equal(t, previousXP+50, runner.getHome().Xp)
 }
 
+func TestCompletedTestSessionCountsTowardsSessionBadges(t *testing.T) {
+	runner := newTestedTrainee(t, accounttest.WithPremium())
+	runner.advanceToTestSession()
+
+	runner.saveTest(1250)
+
+	assert.Equal(t, 1, runner.FindBadge("on-plan").Value)
+}
+
 func TestEligibilityFollowsTheScreening(t *testing.T) {
 	server := apitest.NewServer(t)
 	withPregnancy := func(user *account.User) { user.Anamnesis.IsPregnant = true }

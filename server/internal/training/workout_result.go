@@ -4,14 +4,16 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/account"
+	"stridehold/server/internal/badge"
 	"stridehold/server/internal/planner"
+	"stridehold/server/internal/xp"
 )
 
-// SessionXP is the award for a completed session.
-const SessionXP = 50
+const sessionXP = 50
 
 // WorkoutResult is what a valid workout contributes to training.
 type WorkoutResult struct {
@@ -21,13 +23,13 @@ type WorkoutResult struct {
 	Exercises        []planner.ExerciseResult
 }
 
-// RecordWorkout completes the session and advances the strength chains. The caller holds the
-// user's lock and has written the workout's row.
+// RecordWorkout completes the session and advances the strength chains. A session that was performed
+// within its month counts for it even after the rollover. The caller holds the user's lock and has
+// written the workout's row.
 func RecordWorkout(tx *gorm.DB, user account.User, result WorkoutResult, now time.Time) error {
 	if result.CompletedSession == nil && len(result.Exercises) == 0 {
 		return nil
 	}
-	// The session is completed before any rollover, so that it counts for its month.
 	current, err := loadState(tx, user, now)
 	if err != nil {
 		return err
@@ -36,6 +38,11 @@ func RecordWorkout(tx *gorm.DB, user account.User, result WorkoutResult, now tim
 	if session := result.CompletedSession; session != nil {
 		if err := current.completeSession(*session, result.LocalDate); err != nil {
 			return err
+		}
+		if ended := current.getEndedPlan(); ended != nil && ended.ID == session.PlanID && !result.LocalDate.After(ended.EndDate) {
+			if err := current.recalculateOutcome(ended); err != nil {
+				return err
+			}
 		}
 		wasUploadedLate := current.hasActivePlan() && result.LocalDate.Before(current.plan.GeneratedOn)
 		hasNewHistory = wasUploadedLate || !session.ScheduledDate.Equal(result.LocalDate)
@@ -51,6 +58,16 @@ func RecordWorkout(tx *gorm.DB, user account.User, result WorkoutResult, now tim
 		return current.refreshSchedule()
 	}
 	return nil
+}
+
+// RewardSession records the XP and the badge progress of a completed session, and returns the XP.
+func RewardSession(tx *gorm.DB, user account.User, sessionID uuid.UUID, completedAt time.Time) (int, error) {
+	entry := xp.Entry{UserID: user.ID, Source: xp.SourceSession, SourceID: sessionID.String(), Amount: sessionXP, AwardedAt: completedAt}
+	amount, err := xp.Award(tx, entry)
+	if err != nil {
+		return 0, fmt.Errorf("award session XP: %w", err)
+	}
+	return amount, badge.RecordActivity(tx, user, completedAt, badge.Activity{SessionCount: 1})
 }
 
 // completeSession marks session as done on date. A session that it displaces from that date takes

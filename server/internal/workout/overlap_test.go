@@ -116,3 +116,39 @@ func TestInvalidRecordingDoesNotDisplaceAnImport(t *testing.T) {
 
 	require.Equal(t, 55, runner.UploadWorkout(watchRun).XpEarned)
 }
+
+func TestRecordingThatReplacesAnImportCountsWholeAsTheLongestRun(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner()
+	phoneRun, watchRun := buildPhoneAndWatchRuns(server)
+	runner.UploadWorkout(watchRun)
+
+	runner.UploadWorkout(phoneRun)
+
+	require.Equal(t, 6050, runner.FindBadge("double-digits").Value)
+}
+
+func TestRecordingThatReplacesAnImportCountsAsAHybridWorkout(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner()
+	phoneRun, watchRun := buildPhoneAndWatchRuns(server)
+	phoneRun.Sets = &[]generated.PerformedSet{{ExerciseID: "squat", Reps: new(10), IsDone: true}}
+	runner.UploadWorkout(watchRun)
+
+	runner.UploadWorkout(phoneRun)
+
+	require.Equal(t, 1, runner.FindBadge("best-of-both").Value)
+}
+
+func TestReplacedImportAddsNothingToTheTotals(t *testing.T) {
+	server := apitest.NewServer(t)
+	runner := server.CreateRunner()
+	phoneRun, watchRun := buildPhoneAndWatchRuns(server)
+	runner.UploadWorkout(watchRun)
+
+	runner.UploadWorkout(phoneRun)
+
+	totals := apitest.Decode[generated.RunnerProfile](runner.Get("/runners/" + runner.ID.String())).Totals
+	require.Equal(t, 6050, totals.DistanceM)
+	require.Equal(t, 1, totals.WorkoutCount)
+}

@@ -25,20 +25,18 @@ func (w *Workout) grantRewards(tx *gorm.DB, user account.User, completedSession 
 
 	activity, distanceXP := w.describeActivity(), w.DistanceM/metersPerXP
 	for _, replaced := range imports {
-		activity.WorkoutCount = 0
-		activity.DistanceM -= replaced.DistanceM
+		activity.ReplacedWorkoutCount++
+		activity.ReplacedDistanceM += replaced.DistanceM
 		distanceXP -= replaced.DistanceM / metersPerXP
 	}
-	entries := []xp.Entry{{Source: xp.SourceDistance, SourceID: w.ID.String(), Amount: distanceXP}}
-	if completedSession != nil {
-		activity.SessionCount = 1
-		entries = append(entries, xp.Entry{Source: xp.SourceSession, SourceID: completedSession.ID.String(), Amount: training.SessionXP})
+	amount, err := xp.Award(tx, xp.Entry{UserID: user.ID, Source: xp.SourceDistance, SourceID: w.ID.String(), Amount: distanceXP, AwardedAt: w.EndedAt})
+	if err != nil {
+		return fmt.Errorf("award distance XP: %w", err)
 	}
-	for _, entry := range entries {
-		entry.UserID, entry.AwardedAt = user.ID, w.EndedAt
-		amount, err := xp.Award(tx, entry)
-		if err != nil {
-			return fmt.Errorf("award %s XP: %w", entry.Source, err)
+	w.XPEarned += amount
+	if completedSession != nil {
+		if amount, err = training.RewardSession(tx, user, completedSession.ID, w.EndedAt); err != nil {
+			return err
 		}
 		w.XPEarned += amount
 	}

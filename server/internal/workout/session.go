@@ -49,6 +49,10 @@ func (s *Service) SaveFeedback(ctx context.Context, userID, workoutID uuid.UUID,
 // takes the day's planned run. An unknown sessionID is no error: the plan may have been rebuilt
 // while the phone was offline, and the workout must not be lost.
 func (w *Workout) linkSession(tx *gorm.DB, sessionID *uuid.UUID) (completedSession *training.Session, err error) {
+	// The import that w replaces has completed a session, and one workout completes only one.
+	if w.IsSessionCompleted {
+		return nil, nil
+	}
 	var session *training.Session
 	if sessionID != nil {
 		if session, err = training.FindSession(tx, w.UserID, *sessionID); err != nil {

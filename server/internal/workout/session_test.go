@@ -152,3 +152,14 @@ func TestEditingOtherFeedbackDoesNotPauseAResumedPlan(t *testing.T) {
 
 	require.Equal(t, "active", getPlanState(runner))
 }
+
+func TestRecordingCompletesNoSecondSessionAfterItsImport(t *testing.T) {
+	server, runner, _ := startSessionDay(t)
+	runner.UploadWorkout(server.BuildReportedRun(generated.WorkoutSourceWatch, 3000, time.Hour))
+	laterSession := apitest.Decode[generated.Home](runner.Get("/home")).NextSession
+
+	runner.UploadWorkout(buildSessionRun(server, *laterSession, 100))
+
+	require.Equal(t, 30+50, sumWorkoutXP(t, server))
+	require.Equal(t, generated.SessionStatusPlanned, getSession(runner, laterSession.ID).Status)
+}

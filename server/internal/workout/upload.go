@@ -83,6 +83,7 @@ func storeNew(tx *gorm.DB, owner uploader, upload Upload, measured measurement, 
 		return workout, saveWorkout(tx, workout, upload, nil)
 	}
 
+	workout.inheritImports(imports)
 	completedSession, err := workout.linkSession(tx, upload.SessionID)
 	if err != nil {
 		return Workout{}, err
@@ -93,7 +94,6 @@ func storeNew(tx *gorm.DB, owner uploader, upload Upload, measured measurement, 
 	}
 	workout.Zones = measureZones(measured.paceSegments, masKmh)
 	workout.TrainingLoad = getTrainingLoad(workout.Zones, workout.DurationSec)
-	workout.inheritImports(imports)
 
 	sharedRoute, sharedCells := measured.route.TrimEnds(float64(owner.RouteTrimM), measured.earnedCells)
 	workout.SharedRoute, workout.SharedCells = sharedRoute.Encode(), append(workout.SharedCells, sharedCells...)
