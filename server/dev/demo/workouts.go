@@ -95,7 +95,7 @@ func getTargetSpeedKmh(block training.BlockView) float64 {
 
 func toBlockPlan(block training.BlockView) workout.BlockPlan {
 	plan := workout.BlockPlan{
-		Kind:               workout.BlockKind(block.Kind),
+		Kind:               block.Kind,
 		Role:               string(block.Role),
 		Zone:               string(block.Effort),
 		PlannedDurationSec: block.DurationSec,

@@ -11,6 +11,7 @@ import (
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/region"
 	"stridehold/server/internal/usertext"
 )
@@ -61,11 +62,8 @@ type SettingsUpdate struct {
 	HasVoiceCues         *bool
 }
 
-// fieldReasons collects the reason code of each rejected field, so that a form shows all at once.
-type fieldReasons map[string]string
-
 func (update ProfileUpdate) apply(tx *gorm.DB, user *User, now time.Time) error {
-	reasons := fieldReasons{}
+	reasons := apierror.FieldReasons{}
 	assignIfSet(&user.Sex, update.Sex)
 	assignIfSet(&user.HeightCm, update.HeightCm)
 	assignIfSet(&user.WeightKg, update.WeightKg)
@@ -97,10 +95,7 @@ func (update ProfileUpdate) apply(tx *gorm.DB, user *User, now time.Time) error 
 	if update.CompletesOnboarding && user.OnboardedAt == nil && len(reasons) == 0 {
 		completeOnboarding(user, now, reasons)
 	}
-	if len(reasons) > 0 {
-		return apierror.InvalidFields(reasons)
-	}
-	return nil
+	return reasons.ToError()
 }
 
 func (update SettingsUpdate) apply(settings *Settings) {
@@ -117,7 +112,7 @@ func assignIfSet[Value any](target, value *Value) {
 	}
 }
 
-func applyDisplayName(user *User, displayName string, reasons fieldReasons) {
+func applyDisplayName(user *User, displayName string, reasons apierror.FieldReasons) {
 	// Direction overrides would reorder the text that the name is shown in.
 	user.DisplayName = usertext.NormalizeLine(strings.Map(func(character rune) rune {
 		if unicode.Is(unicode.Bidi_Control, character) {
@@ -145,7 +140,7 @@ func isLetterOrDigit(character rune) bool {
 }
 
 // applyRegion keeps an onboarded user in their current season until that season ends.
-func applyRegion(tx *gorm.DB, user *User, regionID string, now time.Time, reasons fieldReasons) error {
+func applyRegion(tx *gorm.DB, user *User, regionID string, now time.Time, reasons apierror.FieldReasons) error {
 	if regionID == user.RegionID {
 		return nil
 	}
@@ -172,14 +167,14 @@ func applyRegion(tx *gorm.DB, user *User, regionID string, now time.Time, reason
 	return nil
 }
 
-func applyTimeZone(user *User, timeZone string, reasons fieldReasons) {
+func applyTimeZone(user *User, timeZone string, reasons apierror.FieldReasons) {
 	if _, err := clock.LoadLocation(timeZone); err != nil {
 		reasons["timeZone"] = "invalid"
 	}
 	user.TimeZone = timeZone
 }
 
-func applyBirthDate(user *User, birthDate, now time.Time, reasons fieldReasons) {
+func applyBirthDate(user *User, birthDate, now time.Time, reasons apierror.FieldReasons) {
 	user.BirthDate = birthDate
 	switch ageYears := user.AgeYears(now); {
 	case birthDate.IsZero() || ageYears < 0 || ageYears > maxAgeYears:
@@ -189,7 +184,7 @@ func applyBirthDate(user *User, birthDate, now time.Time, reasons fieldReasons) 
 	}
 }
 
-func applyGoal(user *User, goal GoalUpdate, now time.Time, reasons fieldReasons) {
+func applyGoal(user *User, goal GoalUpdate, now time.Time, reasons apierror.FieldReasons) {
 	previousRaceDate := user.RaceDate
 	user.setGoal(goal)
 	if !slices.Contains(user.ListAllowedGoals(), goal.Type) {
@@ -200,7 +195,7 @@ func applyGoal(user *User, goal GoalUpdate, now time.Time, reasons fieldReasons)
 	}
 	if goal.TargetDistance == "" {
 		reasons["goal.targetDistance"] = "required"
-	} else if !slices.Contains(user.ListAllowedTargetDistances(now), goal.TargetDistance) {
+	} else if !slices.Contains(user.ListAllowedTargetDistances(now), planner.Distance(goal.TargetDistance)) {
 		reasons["goal.targetDistance"] = "age_restricted"
 	}
 	if goal.RaceDate == nil || (previousRaceDate != nil && previousRaceDate.Equal(*goal.RaceDate)) {
@@ -220,7 +215,7 @@ func (u *User) setGoal(goal GoalUpdate) {
 	u.Goal, u.TargetDistance, u.TargetTimeSec, u.RaceDate = goal.Type, goal.TargetDistance, goal.TargetTimeSec, goal.RaceDate
 }
 
-func applyTrainingPreferences(user *User, preferences TrainingPreferences, reasons fieldReasons) {
+func applyTrainingPreferences(user *User, preferences TrainingPreferences, reasons apierror.FieldReasons) {
 	if !slices.Contains(preferences.TrainingWeekdays, preferences.LongRunWeekday) {
 		reasons["trainingPreferences.longRunWeekday"] = "not_training_day"
 	}
@@ -229,7 +224,7 @@ func applyTrainingPreferences(user *User, preferences TrainingPreferences, reaso
 	user.TrainingPreferences = &preferences
 }
 
-func completeOnboarding(user *User, now time.Time, reasons fieldReasons) {
+func completeOnboarding(user *User, now time.Time, reasons apierror.FieldReasons) {
 	for field, isSet := range map[string]bool{
 		"displayName":         user.DisplayName != "",
 		"birthDate":           !user.BirthDate.IsZero(),
@@ -242,9 +237,7 @@ func completeOnboarding(user *User, now time.Time, reasons fieldReasons) {
 		"goal":                user.Goal != "",
 		"trainingPreferences": user.TrainingPreferences != nil,
 	} {
-		if !isSet {
-			reasons[field] = "required"
-		}
+		reasons.Require(isSet, field, "required")
 	}
 	user.OnboardedAt = &now
 }

@@ -134,9 +134,5 @@ func (s *Service) sendSignUpCode(ctx context.Context, signUp emailCode) error {
 
 // findUserByEmail returns nil when the address has no account.
 func findUserByEmail(tx *gorm.DB, email string) (*User, error) {
-	var users []User
-	if err := tx.Find(&users, "email = ?", email).Error; err != nil || len(users) == 0 {
-		return nil, err
-	}
-	return &users[0], nil
+	return database.FindRow[User](tx.Where("email = ?", email))
 }

@@ -3,31 +3,19 @@ package account
 import (
 	"slices"
 	"time"
+
+	"stridehold/server/internal/planner"
 )
 
-const minHealthyBMI = 18.5
-
 // Goal selects the kind of plan.
-type Goal string
+type Goal = planner.Goal
 
 // The goals, in order of level.
 const (
-	GoalHealth      Goal = "health"
-	GoalFitness     Goal = "fitness"
-	GoalPerformance Goal = "performance"
+	GoalHealth      = planner.GoalHealth
+	GoalFitness     = planner.GoalFitness
+	GoalPerformance = planner.GoalPerformance
 )
-
-// Level returns 1 for Health, 2 for Fitness and 3 for Performance.
-func (g Goal) Level() int {
-	switch g {
-	case GoalPerformance:
-		return 3
-	case GoalFitness:
-		return 2
-	default:
-		return 1
-	}
-}
 
 // TrainingPreferences describe current running and availability. Weekdays are ISO: 1 is Monday.
 type TrainingPreferences struct {
@@ -92,24 +80,17 @@ func (u User) ListAllowedGoals() []Goal {
 }
 
 // ListAllowedTargetDistances returns the race distances that suit the user's age.
-func (u User) ListAllowedTargetDistances(now time.Time) []string {
-	switch ageYears := u.AgeYears(now); {
-	case ageYears < 15:
-		return []string{"5k"}
-	case ageYears < 17:
-		return []string{"5k", "10k"}
-	case ageYears < adultAgeYears:
-		return []string{"5k", "10k", "21k"}
-	default:
-		return []string{"5k", "10k", "21k", "42k"}
-	}
+func (u User) ListAllowedTargetDistances(now time.Time) []planner.Distance {
+	return planner.ListAllowedDistances(u.AgeYears(now))
 }
 
-// AllowsWeightLossWording is false for a minor, in pregnancy and for an underweight user.
+// AllowsWeightLossWording applies the planner's rule, and is false while the height is unknown.
 func (u User) AllowsWeightLossWording(now time.Time) bool {
-	if u.IsMinor(now) || u.HeightCm == 0 || (u.Anamnesis != nil && u.Anamnesis.IsPregnant) {
-		return false
+	runner := planner.Runner{
+		AgeYears:   u.AgeYears(now),
+		HeightCm:   float64(u.HeightCm),
+		WeightKg:   u.WeightKg,
+		IsPregnant: u.Anamnesis != nil && u.Anamnesis.IsPregnant,
 	}
-	heightM := float64(u.HeightCm) / 100
-	return u.WeightKg/(heightM*heightM) >= minHealthyBMI
+	return u.HeightCm > 0 && runner.AllowsWeightLossWording()
 }

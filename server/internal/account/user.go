@@ -2,7 +2,6 @@
 package account
 
 import (
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 )
 
 const adultAgeYears = 18
@@ -95,12 +95,7 @@ func NewUser(email, passwordHash string, now time.Time) User {
 
 // FindUser returns the user with the given id, or a 404.
 func FindUser(tx *gorm.DB, id uuid.UUID) (User, error) {
-	var user User
-	err := tx.Take(&user, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, apierror.NotFound("user")
-	}
-	return user, err
+	return database.TakeRow[User](tx.Where("id = ?", id), "user")
 }
 
 // FindOnboardedUser is FindUser with a 403 for a user who has not finished onboarding.

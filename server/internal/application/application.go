@@ -55,7 +55,7 @@ type Application struct {
 	workers []func(ctx context.Context)
 }
 
-// New wires every feature. A feature may use the services that are wired before it.
+// New wires every feature.
 func New(options Options) (*Application, error) {
 	a := &Application{
 		Options: options,
@@ -81,19 +81,8 @@ func New(options Options) (*Application, error) {
 		return nil, err
 	}
 
-	a.wireBilling()
-	a.wireExercise()
-	a.wireLesson()
-	a.wireHealthSample()
+	a.wireFeatures()
 	a.wirePush()
-	a.wireAlert()
-	a.wireBadge()
-	a.wireSeason()
-	a.wireSocial()
-	a.wireTraining()
-	a.wireTerritory()
-	a.wireWorkout()
-	a.wireProgress()
 	return a, nil
 }
 

@@ -46,6 +46,12 @@ func ToLocalDate(instant time.Time, location *time.Location) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
+// CountDays returns the days from one date to another. Dates are midnight UTC, so daylight saving
+// does not affect the result.
+func CountDays(from, to time.Time) int {
+	return int(to.Sub(from).Hours() / 24)
+}
+
 // GetWeekStart returns the Monday on or before date.
 func GetWeekStart(date time.Time) time.Time {
 	daysSinceMonday := (int(date.Weekday()) + 6) % 7

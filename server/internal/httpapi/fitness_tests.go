@@ -36,7 +36,7 @@ func (h *Handlers) UploadTest(ctx context.Context, request generated.UploadTestR
 		AvgHr:   request.Body.AvgHr,
 	})
 	if err != nil {
-		return nil, toTrackRefusal(err)
+		return nil, toTrackAPIError(err)
 	}
 	return generated.UploadTest200JSONResponse(toFitnessTest(test)), nil
 }

@@ -12,8 +12,8 @@ func fromFixes(fixes generated.Fixes) track.Fixes {
 	return track.Fixes{OffsetMs: fixes.OffsetMs, Latitude: fixes.Latitude, Longitude: fixes.Longitude, AccuracyM: fixes.AccuracyM}
 }
 
-// toTrackRefusal turns a *track.ValidationError into a 400, and returns any other error unchanged.
-func toTrackRefusal(err error) error {
+// toTrackAPIError turns a *track.ValidationError into a 400, and returns any other error unchanged.
+func toTrackAPIError(err error) error {
 	trackError, isTrackError := errors.AsType[*track.ValidationError](err)
 	if !isTrackError {
 		return err

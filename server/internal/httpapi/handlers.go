@@ -9,7 +9,6 @@ import (
 	"stridehold/server/internal/healthsample"
 	"stridehold/server/internal/lesson"
 	"stridehold/server/internal/progress"
-	"stridehold/server/internal/push"
 	"stridehold/server/internal/season"
 	"stridehold/server/internal/social"
 	"stridehold/server/internal/territory"
@@ -27,7 +26,6 @@ type Handlers struct {
 	HealthSample *healthsample.Service
 	Lesson       *lesson.Service
 	Progress     *progress.Service
-	Push         *push.Service
 	Season       *season.Service
 	Social       *social.Service
 	Territory    *territory.Service

@@ -6,6 +6,7 @@ import (
 
 	"stridehold/server/internal/database"
 	"stridehold/server/internal/httpapi/generated"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/track"
 	"stridehold/server/internal/workout"
 )
@@ -28,7 +29,7 @@ func (h *Handlers) UploadWorkout(ctx context.Context, request generated.UploadWo
 		Health:         fromWorkoutHealth(valueOrZero(body.Health)),
 	})
 	if err != nil {
-		return nil, toTrackRefusal(err)
+		return nil, toTrackAPIError(err)
 	}
 	return generated.UploadWorkout200JSONResponse(toWorkout(stored)), nil
 }
@@ -85,7 +86,7 @@ func fromWorkoutPause(pause generated.WorkoutPause) track.Interval {
 func fromPerformedBlock(block generated.PerformedBlock) workout.PerformedBlock {
 	return workout.PerformedBlock{
 		BlockPlan: workout.BlockPlan{
-			Kind:                workout.BlockKind(block.Kind),
+			Kind:                planner.BlockKind(block.Kind),
 			Role:                valueOrZero(block.Role),
 			Zone:                valueOrZero(block.Zone),
 			PlannedDurationSec:  block.PlannedDurationSec,

@@ -3,7 +3,6 @@ package lesson
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -12,9 +11,9 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/account"
-	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/badge"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/xp"
 )
 
@@ -80,12 +79,7 @@ func selectPublished(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
 }
 
 func findPublished(tx *gorm.DB, userID uuid.UUID, lessonID string) (Lesson, error) {
-	var lesson Lesson
-	err := selectPublished(tx, userID).Take(&lesson, "id = ?", lessonID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Lesson{}, apierror.NotFound("lesson")
-	}
-	return lesson, err
+	return database.TakeRow[Lesson](selectPublished(tx, userID).Where("id = ?", lessonID), "lesson")
 }
 
 func recordCompletion(tx *gorm.DB, user account.User, lesson Lesson, now time.Time) (Completion, error) {

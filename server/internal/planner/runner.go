@@ -12,6 +12,11 @@ const (
 	GoalPerformance Goal = "performance"
 )
 
+// Level returns 1 for Health, 2 for Fitness and 3 for Performance.
+func (g Goal) Level() int {
+	return map[Goal]int{GoalHealth: 1, GoalFitness: 2, GoalPerformance: 3}[g]
+}
+
 // Distance is a race distance.
 type Distance string
 
@@ -22,6 +27,20 @@ const (
 	Distance21K Distance = "21k"
 	Distance42K Distance = "42k"
 )
+
+// ListAllowedDistances returns the race distances that suit ageYears, shortest first.
+func ListAllowedDistances(ageYears int) []Distance {
+	switch {
+	case ageYears <= 14:
+		return []Distance{Distance5K}
+	case ageYears <= 16:
+		return []Distance{Distance5K, Distance10K}
+	case ageYears < adultAgeYears:
+		return []Distance{Distance5K, Distance10K, Distance21K}
+	default:
+		return []Distance{Distance5K, Distance10K, Distance21K, Distance42K}
+	}
+}
 
 // Area is a body area that is injured or painful: knee, calf, foot, hip, back,
 // shin or shoulder.
@@ -75,26 +94,14 @@ func (r Runner) ResolveGoal() Goal {
 	return r.Goal
 }
 
-// ResolveLevel returns 1, 2 or 3 for the resolved goal.
-func (r Runner) ResolveLevel() int {
-	return map[Goal]int{GoalHealth: 1, GoalFitness: 2, GoalPerformance: 3}[r.ResolveGoal()]
-}
-
 // ResolveDistance returns the target distance after the age cap, or "" unless
 // the resolved goal is Performance.
 func (r Runner) ResolveDistance() Distance {
 	if r.ResolveGoal() != GoalPerformance {
 		return ""
 	}
-	longest := Distance42K
-	switch {
-	case r.AgeYears <= 14:
-		longest = Distance5K
-	case r.AgeYears <= 16:
-		longest = Distance10K
-	case r.AgeYears < adultAgeYears:
-		longest = Distance21K
-	}
+	allowed := ListAllowedDistances(r.AgeYears)
+	longest := allowed[len(allowed)-1]
 	if raceRules[r.TargetDistance].distanceM > raceRules[longest].distanceM {
 		return longest
 	}

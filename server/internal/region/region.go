@@ -2,14 +2,13 @@
 package region
 
 import (
-	"errors"
 	"strings"
 	"time"
 
 	"gorm.io/gorm"
 
-	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/usertext"
 )
 
@@ -31,12 +30,7 @@ type Region struct {
 
 // Find returns the region with the given id.
 func Find(tx *gorm.DB, id string) (Region, error) {
-	var region Region
-	err := tx.Select(columns).Take(&region, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Region{}, apierror.NotFound("region")
-	}
-	return region, err
+	return database.TakeRow[Region](tx.Select(columns).Where("id = ?", id), "region")
 }
 
 // Search returns the regions whose own, country or city names contain every word of query, ignoring

@@ -3,7 +3,6 @@ package season
 import (
 	"context"
 	"database/sql"
-	"errors"
 	"math"
 	"time"
 
@@ -11,7 +10,6 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/account"
-	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/database"
 	"stridehold/server/internal/relationship"
 )
@@ -101,17 +99,13 @@ func findRequestedSeason(tx *gorm.DB, viewer account.User, month string, now tim
 	if err != nil || month == "" || month == current.Month {
 		return current, err
 	}
-	var row struct {
+	row, err := database.TakeRow[struct {
 		RegionID string
 		EndsAt   time.Time
-	}
-	err = tx.Raw(`
+	}](tx.Raw(`
 		SELECT seasons.region_id, seasons.ends_at
 		FROM ranking_entries AS entry JOIN seasons ON seasons.id = entry.season_id
-		WHERE entry.user_id = $1 AND entry.month = $2`, viewer.ID, month).Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Season{}, apierror.NotFound("season")
-	}
+		WHERE entry.user_id = $1 AND entry.month = $2`, viewer.ID, month), "season")
 	if err != nil {
 		return Season{}, err
 	}

@@ -34,8 +34,7 @@ type Season struct {
 // CountDaysLeft returns the calendar days from now to the end of the season, today included.
 func (s Season) CountDaysLeft(now time.Time) int {
 	location := s.EndsAt.Location()
-	remaining := clock.ToLocalDate(s.EndsAt, location).Sub(clock.ToLocalDate(now, location))
-	return max(0, int(remaining.Hours())/24)
+	return max(0, clock.CountDays(clock.ToLocalDate(now, location), clock.ToLocalDate(s.EndsAt, location)))
 }
 
 // findRegionSeason returns the season of regionID that contains instant.

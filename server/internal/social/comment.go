@@ -80,7 +80,7 @@ func (s *Service) CreateComment(ctx context.Context, viewerID uuid.UUID, input C
 			return insert.Error
 		}
 		ownComment := viewer.query(tx, selectComments+" AND comments.id = $4 AND comments.user_id = $1", input.PostID, input.ID)
-		if comment, err = takeRow[Comment](ownComment, "comment"); err != nil {
+		if comment, err = database.TakeRow[Comment](ownComment, "comment"); err != nil {
 			return err
 		}
 		if insert.RowsAffected == 0 || post.IsViewer {

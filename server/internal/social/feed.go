@@ -127,7 +127,7 @@ func (s *Service) GetPost(ctx context.Context, viewerID, postID uuid.UUID) (Post
 }
 
 func findPost(tx *gorm.DB, viewer viewer, postID uuid.UUID) (Post, error) {
-	return takeRow[Post](viewer.query(tx, selectPostByID, postID), "post")
+	return database.TakeRow[Post](viewer.query(tx, selectPostByID, postID), "post")
 }
 
 func listPosts(

@@ -55,7 +55,7 @@ func (s *Service) AddFriend(ctx context.Context, viewerID, otherID uuid.UUID) (R
 		if err := upsertFriendship(tx, viewer, otherID); err != nil {
 			return err
 		}
-		other, err = takeRow[RelatedRunner](
+		other, err = database.TakeRow[RelatedRunner](
 			tx.Raw("SELECT "+relatedRunnerColumns+" FROM users "+joinFriendship+" WHERE users.id = $2", viewerID, otherID), "runner")
 		return err
 	})

@@ -10,6 +10,7 @@ import (
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/badge"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/relationship"
 )
 
@@ -51,7 +52,7 @@ func (s *Service) GetDraft(ctx context.Context, authorID uuid.UUID, subject Post
 func findDraft(tx *gorm.DB, author viewer, subject PostSubject) (Draft, error) {
 	commonColumns := "posts.id AS post_id, " + relationship.IsMinorSQL("users", "$2") + " AS is_minor, "
 	if subject.IsBadge {
-		return takeRow[Draft](author.query(tx, `
+		return database.TakeRow[Draft](author.query(tx, `
 			SELECT `+commonColumns+badge.AwardColumns+`
 			FROM badge_awards
 			JOIN badges ON badges.code = badge_awards.badge_code
@@ -59,7 +60,7 @@ func findDraft(tx *gorm.DB, author viewer, subject PostSubject) (Draft, error) {
 			LEFT JOIN posts ON posts.badge_award_id = badge_awards.id
 			WHERE badge_awards.id = $3 AND users.id = $1`, subject.ID), "badge award")
 	}
-	return takeRow[Draft](author.query(tx, `
+	return database.TakeRow[Draft](author.query(tx, `
 		SELECT `+commonColumns+sharedWorkoutColumns+`
 		FROM workouts
 		JOIN users ON users.id = workouts.user_id
@@ -95,7 +96,7 @@ func (s *Service) SavePost(ctx context.Context, authorID uuid.UUID, input PostIn
 	if input.Subject.IsBadge {
 		subjectColumn = "badge_award_id"
 	}
-	saved, err := takeRow[struct{ ID uuid.UUID }](author.query(db, `
+	saved, err := database.TakeRow[struct{ ID uuid.UUID }](author.query(db, `
 		INSERT INTO posts (user_id, created_at, `+subjectColumn+`, text, visibility)
 		VALUES ($1, $2, $3, $4, $5)
 		ON CONFLICT (`+subjectColumn+`) DO UPDATE SET

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/badge"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/relationship"
 	"stridehold/server/internal/usertext"
 )
@@ -51,7 +52,7 @@ type ProfileDetails struct {
 // GetProfile returns the profile of userID, which does not exist for a blocked viewer.
 func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (Profile, error) {
 	db := s.db.WithContext(ctx)
-	row, err := takeRow[struct {
+	row, err := database.TakeRow[struct {
 		RelatedRunner
 		RegionName string
 		XP         int

@@ -1,7 +1,6 @@
 package social
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
@@ -9,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/relationship"
 )
 
@@ -58,17 +58,6 @@ func (v viewer) query(tx *gorm.DB, sql string, arguments ...any) *gorm.DB {
 	return tx.Raw(sql, append([]any{v.id, v.now}, arguments...)...)
 }
 
-// takeRow scans the first row of query. Without one it reports resource as not found, so that a
-// hidden row is indistinguishable from a missing one.
-func takeRow[Row any](query *gorm.DB, resource string) (Row, error) {
-	var row Row
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apierror.NotFound(resource)
-	}
-	return row, err
-}
-
 // content is the author and text of a post or comment, or a user and their name.
 type content struct {
 	relationship.Counterpart
@@ -77,11 +66,11 @@ type content struct {
 
 // lockVisiblePost keeps the post from being deleted until tx ends.
 func lockVisiblePost(tx *gorm.DB, viewer viewer, postID uuid.UUID) (content, error) {
-	return takeRow[content](viewer.query(tx, selectVisiblePost+" FOR KEY SHARE OF posts", postID), "post")
+	return database.TakeRow[content](viewer.query(tx, selectVisiblePost+" FOR KEY SHARE OF posts", postID), "post")
 }
 
 func findVisiblePost(tx *gorm.DB, viewer viewer, postID uuid.UUID) (content, error) {
-	return takeRow[content](viewer.query(tx, selectVisiblePost, postID), "post")
+	return database.TakeRow[content](viewer.query(tx, selectVisiblePost, postID), "post")
 }
 
 var selectVisiblePost = `
@@ -91,7 +80,7 @@ var selectVisiblePost = `
 
 // findComment returns a comment on a visible post, even if the viewer has blocked or reported it.
 func findComment(tx *gorm.DB, viewer viewer, commentID uuid.UUID) (content, error) {
-	return takeRow[content](viewer.query(tx, `
+	return database.TakeRow[content](viewer.query(tx, `
 		SELECT `+relationship.SelectCounterpart("commenter", "$1", "$2")+`, comments.text
 		FROM comments
 		JOIN users AS commenter ON commenter.id = comments.user_id
@@ -102,7 +91,7 @@ func findComment(tx *gorm.DB, viewer viewer, commentID uuid.UUID) (content, erro
 
 // findUser returns an onboarded user, even a blocked one.
 func findUser(tx *gorm.DB, viewer viewer, userID uuid.UUID) (content, error) {
-	return takeRow[content](viewer.query(tx, `
+	return database.TakeRow[content](viewer.query(tx, `
 		SELECT `+relationship.SelectCounterpart("users", "$1", "$2")+`, users.display_name AS text
 		FROM users WHERE users.id = $3 AND users.onboarded_at IS NOT NULL`, userID), "runner")
 }

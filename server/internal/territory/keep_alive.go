@@ -61,7 +61,7 @@ func (s *Service) GetKeepAlive(ctx context.Context, userID uuid.UUID, sessionID 
 		}
 	}
 	if keepAlive.Route == nil {
-		if keepAlive.Suggestion, err = suggest(targets, routes, session); err != nil || keepAlive.Route == nil {
+		if keepAlive.Suggestion, err = chooseSuggestion(targets, routes, session); err != nil || keepAlive.Route == nil {
 			return keepAlive, err
 		}
 	}

@@ -63,10 +63,10 @@ type Suggestion struct {
 	Session *PlannedRun
 }
 
-// suggest prefers a past route within session's distance, then a walk, then the nearest group of
+// chooseSuggestion prefers a past route within session's distance, then a walk, then the nearest group of
 // targets. targets is not empty, routes are ordered newest first, and session is nil when no run is
 // planned.
-func suggest(targets []Target, routes []PastRoute, session *PlannedRun) (Suggestion, error) {
+func chooseSuggestion(targets []Target, routes []PastRoute, session *PlannedRun) (Suggestion, error) {
 	walk := findBestRoute(targets, routes, maxWalkDistanceM)
 	walk.Kind = SuggestionWalk
 

@@ -44,7 +44,7 @@ func buildRoute(distanceM int, cells ...h3.Cell) PastRoute {
 	return PastRoute{DistanceM: distanceM, Cells: cells}
 }
 
-func TestSuggestRanksRoutes(t *testing.T) {
+func TestSuggestionRanksRoutes(t *testing.T) {
 	cells := listAdjacentCells(t)
 	sevenKmToday := &PlannedRun{ScheduledDate: today, DistanceM: 7000}
 	sevenKmInThreeDays := &PlannedRun{ScheduledDate: today.AddDate(0, 0, 3), DistanceM: 7000}
@@ -99,7 +99,7 @@ func TestSuggestRanksRoutes(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
-			suggestion, err := suggest(scenario.targets, scenario.routes, scenario.session)
+			suggestion, err := chooseSuggestion(scenario.targets, scenario.routes, scenario.session)
 
 			require.NoError(t, err)
 			require.Equal(t, scenario.expectedKind, suggestion.Kind)
@@ -109,11 +109,11 @@ func TestSuggestRanksRoutes(t *testing.T) {
 	}
 }
 
-func TestSuggestFallsBackToTheGroupNearestToTheLastStart(t *testing.T) {
+func TestSuggestionFallsBackToTheGroupNearestToTheLastStart(t *testing.T) {
 	cells := listAdjacentCells(t)
 	nearGroup, farGroup := buildAtRisk(2, cells[2], cells[3]), buildAtRisk(1, cells[7], cells[8], cells[9])
 
-	suggestion, err := suggest(append(farGroup, nearGroup...), []PastRoute{buildRoute(15_000, cells...)}, nil)
+	suggestion, err := chooseSuggestion(append(farGroup, nearGroup...), []PastRoute{buildRoute(15_000, cells...)}, nil)
 
 	require.NoError(t, err)
 	require.Equal(t, Suggestion{Kind: SuggestionNearestCells, Targets: nearGroup}, suggestion)

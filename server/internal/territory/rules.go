@@ -8,6 +8,7 @@ import (
 	"github.com/uber/h3-go/v4"
 
 	"stridehold/server/internal/account"
+	"stridehold/server/internal/clock"
 )
 
 const (
@@ -94,7 +95,7 @@ func getExpiry(cell ownedCell, viewer account.User, now time.Time) Expiry {
 	date := viewer.ToLocalDate(cell.expiresAt())
 	return Expiry{
 		Date:     date,
-		DaysLeft: int(date.Sub(viewer.ToLocalDate(now)) / day),
+		DaysLeft: clock.CountDays(viewer.ToLocalDate(now), date),
 		IsAtRisk: cell.isAtRisk(now),
 	}
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/planner"
 )
 
@@ -103,7 +104,7 @@ func (s *state) loadWeek() (Week, *SessionView, error) {
 		return week, &week.Sessions[index], nil
 	}
 
-	next, err := findFirst[Session](s.queryOwnRows().
+	next, err := database.FindRow[Session](s.queryOwnRows().
 		Where("scheduled_date > ? AND status = ? AND NOT is_optional", endDate, planner.StatusPlanned).Order("scheduled_date"))
 	if next == nil {
 		return week, nil, err

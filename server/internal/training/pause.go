@@ -9,6 +9,8 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/planner"
 )
 
@@ -40,7 +42,7 @@ func (p Pause) overlaps(firstDate, lastDate time.Time) bool {
 
 // HasSymptomsPause reports whether userID has reported warning symptoms and has not been cleared since.
 func HasSymptomsPause(tx *gorm.DB, userID uuid.UUID) (bool, error) {
-	pause, err := findFirst[Pause](tx.Where("user_id = ? AND reason = ? AND end_date IS NULL", userID, PauseSymptoms))
+	pause, err := database.FindRow[Pause](tx.Where("user_id = ? AND reason = ? AND end_date IS NULL", userID, PauseSymptoms))
 	return pause != nil, err
 }
 
@@ -52,7 +54,7 @@ func (s *Service) PausePlan(ctx context.Context, userID uuid.UUID, reason PauseR
 			return errPlanNotFound
 		case current.hasSymptomsPause():
 			return errClearanceRequired
-		case endDate != nil && (endDate.Before(current.today) || countDays(current.today, *endDate) > maxPauseDays):
+		case endDate != nil && (endDate.Before(current.today) || clock.CountDays(current.today, *endDate) > maxPauseDays):
 			return apierror.InvalidField("endDate", "out_of_range")
 		}
 		return current.startPause(reason, endDate)

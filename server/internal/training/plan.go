@@ -7,7 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
-	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/planner"
 )
 
@@ -84,14 +84,11 @@ func (s *Service) GetPlan(ctx context.Context, userID, planID uuid.UUID) (PlanVi
 	if err != nil {
 		return PlanView{}, err
 	}
-	plan, err := findFirst[Plan](current.queryOwnRows().Where("id = ?", planID))
+	plan, err := database.TakeRow[Plan](current.queryOwnRows().Where("id = ?", planID), "plan")
 	if err != nil {
 		return PlanView{}, err
 	}
-	if plan == nil {
-		return PlanView{}, apierror.NotFound("plan")
-	}
-	return current.loadPlanView(*plan)
+	return current.loadPlanView(plan)
 }
 
 // StartWalkingPlan starts month 1 for a user who has neither a test nor a plan.

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"time"
 
+	"stridehold/server/internal/clock"
 	"stridehold/server/internal/planner"
 )
 
@@ -69,7 +70,7 @@ func (s *state) loadPrompts() ([]Prompt, error) {
 	prompts = append(prompts, s.listCheckInPrompts(runner, dates)...)
 	prompts = append(prompts, s.listTestPrompts()...)
 	asksForWeight := runner.ResolveGoal() == planner.GoalFitness && runner.AllowsWeightLossWording()
-	if asksForWeight && countDays(dates.WeightDate, s.today) >= weighInIntervalDays {
+	if asksForWeight && clock.CountDays(dates.WeightDate, s.today) >= weighInIntervalDays {
 		prompts = append(prompts, Prompt{Kind: PromptWeighIn})
 	}
 	return prompts, nil
@@ -77,7 +78,7 @@ func (s *state) loadPrompts() ([]Prompt, error) {
 
 // listCheckInPrompts returns at most one prompt, because a check-in answers both kinds.
 func (s *state) listCheckInPrompts(runner planner.Runner, dates activityDates) []Prompt {
-	if !s.hasActivePlan() || countDays(dates.CheckInDate, s.today) < checkInIntervalDays {
+	if !s.hasActivePlan() || clock.CountDays(dates.CheckInDate, s.today) < checkInIntervalDays {
 		return nil
 	}
 	lastActiveDate := dates.WorkoutDate
@@ -87,7 +88,7 @@ func (s *state) listCheckInPrompts(runner planner.Runner, dates activityDates) [
 	if pause := s.getLatestPause(); pause != nil {
 		lastActiveDate = getLaterDate(lastActiveDate, *pause.EndDate)
 	}
-	if dayCount := countDays(lastActiveDate, s.today); dayCount >= idleDays {
+	if dayCount := clock.CountDays(lastActiveDate, s.today); dayCount >= idleDays {
 		return []Prompt{{Kind: PromptIdle, DayCount: dayCount}}
 	}
 	if runner.ResolveGoal() == planner.GoalHealth {
@@ -105,5 +106,5 @@ func (s *state) listTestPrompts() []Prompt {
 	case s.today.Before(s.getRetestDueDate()):
 		return nil
 	}
-	return []Prompt{{Kind: PromptRetest, DayCount: countDays(s.test.LocalDate, s.today)}}
+	return []Prompt{{Kind: PromptRetest, DayCount: clock.CountDays(s.test.LocalDate, s.today)}}
 }

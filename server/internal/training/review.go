@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/clock"
 	"stridehold/server/internal/planner"
 )
 
@@ -141,5 +142,5 @@ func buildOutline(plan Plan, sessions []Session) MonthOutline {
 }
 
 func getWeekIndex(plan Plan, date time.Time) int {
-	return countDays(plan.StartDate, date) / daysPerWeek
+	return clock.CountDays(plan.StartDate, date) / daysPerWeek
 }

@@ -63,8 +63,8 @@ func (s *state) hasStaleSessions() bool {
 	return s.hasActivePlan() && s.plan.GeneratedOn.Before(s.today)
 }
 
-// catchUp applies everything that has become due, however long ago.
-func (s *state) catchUp() error {
+// applyDueChanges applies everything that has become due, however long ago.
+func (s *state) applyDueChanges() error {
 	for s.isOutOfDate() {
 		var err error
 		switch {

@@ -122,7 +122,7 @@ func (s *state) generateMonth(firstDate time.Time) ([]Session, error) {
 	}
 
 	masKmh := s.getMasKmh()
-	s.plan.Goal, s.plan.Level = input.Runner.ResolveGoal(), input.Runner.ResolveLevel()
+	s.plan.Goal, s.plan.Level = input.Runner.ResolveGoal(), input.Runner.ResolveGoal().Level()
 	s.plan.GeneratedOn = s.today
 	// A current pause may end early, so the restart that its planned length implies is not stored.
 	if s.getCurrentPause() == nil {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/planner"
 )
 
@@ -117,17 +118,17 @@ func (s Session) toRecord(firstOpenDate time.Time) planner.Record {
 
 // FindSession returns one of the user's sessions, or nil.
 func FindSession(tx *gorm.DB, userID, sessionID uuid.UUID) (*Session, error) {
-	return findFirst[Session](tx.Where("id = ? AND user_id = ?", sessionID, userID))
+	return database.FindRow[Session](tx.Where("id = ? AND user_id = ?", sessionID, userID))
 }
 
 // FindPlannedRun returns the run that is planned on date, or nil.
 func FindPlannedRun(tx *gorm.DB, userID uuid.UUID, date time.Time) (*Session, error) {
-	return findFirst[Session](queryPlannedRuns(tx, userID).Where("scheduled_date = ?", date))
+	return database.FindRow[Session](queryPlannedRuns(tx, userID).Where("scheduled_date = ?", date))
 }
 
 // FindNextRun returns the first required run that is planned from today on, or nil.
 func FindNextRun(tx *gorm.DB, userID uuid.UUID, today time.Time) (*Session, error) {
-	return findFirst[Session](queryPlannedRuns(tx, userID).Where("scheduled_date >= ? AND NOT is_optional", today))
+	return database.FindRow[Session](queryPlannedRuns(tx, userID).Where("scheduled_date >= ? AND NOT is_optional", today))
 }
 
 // queryPlannedRuns leaves out tests, which only a saved test completes.

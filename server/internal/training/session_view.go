@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/lesson"
 	"stridehold/server/internal/planner"
 )
@@ -73,7 +74,7 @@ func (s *state) loadSessionDetail(sessionID uuid.UUID) (SessionView, error) {
 		return SessionView{}, err
 	}
 	if session.Status == planner.StatusDone {
-		workout, err := findFirst[workoutRow](s.queryOwnRows().Table("workouts").Select("id").
+		workout, err := database.FindRow[workoutRow](s.queryOwnRows().Table("workouts").Select("id").
 			Where("session_id = ? AND is_session_completed", sessionID))
 		if err != nil {
 			return SessionView{}, fmt.Errorf("find the session's workout: %w", err)

@@ -59,7 +59,7 @@ func loadCurrentState(tx *gorm.DB, user account.User, now time.Time) (*state, er
 	if err != nil {
 		return nil, err
 	}
-	return current, current.catchUp()
+	return current, current.applyDueChanges()
 }
 
 func (s *state) queryOwnRows() *gorm.DB {
@@ -95,7 +95,7 @@ func (s *state) buildRunner() planner.Runner {
 func convertUser(user account.User, now time.Time) planner.Runner {
 	preferences, anamnesis := user.TrainingPreferences, user.Anamnesis
 	runner := planner.Runner{
-		Goal:                  planner.Goal(user.Goal),
+		Goal:                  user.Goal,
 		TargetDistance:        planner.Distance(user.TargetDistance),
 		AgeYears:              user.AgeYears(now),
 		HeightCm:              float64(user.HeightCm),

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/exercise"
 	"stridehold/server/internal/planner"
 )
@@ -47,7 +48,7 @@ func (s *Service) GetTestEligibility(ctx context.Context, userID uuid.UUID) (Eli
 	if err != nil {
 		return Eligibility{}, err
 	}
-	latestTest, err := findFirst[FitnessTest](current.queryOwnRows().Order("taken_at DESC"))
+	latestTest, err := database.FindRow[FitnessTest](current.queryOwnRows().Order("taken_at DESC"))
 	if err != nil {
 		return Eligibility{}, err
 	}

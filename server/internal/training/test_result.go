@@ -11,6 +11,7 @@ import (
 
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/badge"
+	"stridehold/server/internal/database"
 	"stridehold/server/internal/planner"
 )
 
@@ -88,7 +89,7 @@ func FindMasKmh(tx *gorm.DB, userID uuid.UUID) (float64, error) {
 }
 
 func findSavedTest(query *gorm.DB) (*FitnessTest, error) {
-	return findFirst[FitnessTest](query.Where("status = ?", TestCompleted).Order("taken_at DESC"))
+	return database.FindRow[FitnessTest](query.Where("status = ?", TestCompleted).Order("taken_at DESC"))
 }
 
 // GetTest returns one of the user's tests.
@@ -175,7 +176,7 @@ func (s *state) saveTest(test FitnessTest) error {
 
 // completeTestSession completes the plan's test session, if it was due in the week up to test.
 func (s *state) completeTestSession(test FitnessTest) error {
-	session, err := findFirst[Session](s.queryOwnRows().
+	session, err := database.FindRow[Session](s.queryOwnRows().
 		Where("type = ? AND status <> ?", planner.TypeTest, planner.StatusDone).
 		Where("scheduled_date BETWEEN ? AND ?", addDays(test.LocalDate, -daysPerWeek), test.LocalDate).
 		Order("scheduled_date DESC"))
@@ -199,14 +200,7 @@ func (t FitnessTest) requiresConfirmation(previous *FitnessTest) bool {
 }
 
 func (s *state) loadTest(testID uuid.UUID) (FitnessTest, error) {
-	test, err := findFirst[FitnessTest](s.queryOwnRows().Where("id = ?", testID))
-	if err != nil {
-		return FitnessTest{}, err
-	}
-	if test == nil {
-		return FitnessTest{}, apierror.NotFound("test")
-	}
-	return *test, nil
+	return database.TakeRow[FitnessTest](s.queryOwnRows().Where("id = ?", testID), "test")
 }
 
 func (s *state) loadTestView(testID uuid.UUID) (TestView, error) {

@@ -10,6 +10,7 @@ import (
 	"stridehold/server/internal/account"
 	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/database"
 )
 
 const (
@@ -54,7 +55,7 @@ func (s *Service) GetWeightLog(ctx context.Context, userID uuid.UUID) (WeightLog
 // SaveWeight stores the weight of a date within the last year.
 func (s *Service) SaveWeight(ctx context.Context, userID uuid.UUID, date time.Time, weightKg float64) (WeightLog, error) {
 	return s.updateWeightLog(ctx, userID, func(current *state) error {
-		if date.After(current.today) || countDays(date, current.today) > weightLogDays {
+		if date.After(current.today) || clock.CountDays(date, current.today) > weightLogDays {
 			return apierror.InvalidField("date", "out_of_range")
 		}
 		return upsertRows(current.db, []WeightEntry{{UserID: userID, LocalDate: date, WeightKg: weightKg}})
@@ -74,7 +75,7 @@ func (s *Service) updateWeightLog(ctx context.Context, userID uuid.UUID, update 
 		if err := update(current); err != nil {
 			return err
 		}
-		latest, err := findFirst[WeightEntry](current.queryOwnRows().Order("local_date DESC"))
+		latest, err := database.FindRow[WeightEntry](current.queryOwnRows().Order("local_date DESC"))
 		if latest == nil {
 			return err
 		}
@@ -115,7 +116,7 @@ func (s *state) loadEnergyWeeks() ([]EnergyWeek, error) {
 		weeks[index].StartDate = addDays(firstDate, index*daysPerWeek)
 	}
 	for _, workout := range workouts {
-		weeks[countDays(firstDate, workout.LocalDate)/daysPerWeek].Calories += workout.Calories
+		weeks[clock.CountDays(firstDate, workout.LocalDate)/daysPerWeek].Calories += workout.Calories
 	}
 	return weeks, nil
 }

@@ -4,6 +4,8 @@ import (
 	"math"
 	"slices"
 	"time"
+
+	"stridehold/server/internal/clock"
 )
 
 const (
@@ -19,7 +21,7 @@ func setTrend(entries []WeightEntry) {
 		entry.TrendKg = entry.WeightKg
 		if index > 0 {
 			previous := entries[index-1]
-			retention := math.Pow(dailyTrendRetention, float64(countDays(previous.LocalDate, entry.LocalDate)))
+			retention := math.Pow(dailyTrendRetention, float64(clock.CountDays(previous.LocalDate, entry.LocalDate)))
 			entry.TrendKg = retention*previous.TrendKg + (1-retention)*entry.WeightKg
 		}
 	}
@@ -29,14 +31,14 @@ func setTrend(entries []WeightEntry) {
 // entries span less than a week.
 func calculateWeeklyChangeKg(entries []WeightEntry, today time.Time) *float64 {
 	recent := slices.DeleteFunc(slices.Clone(entries), func(entry WeightEntry) bool {
-		return countDays(entry.LocalDate, today) > slopeWindowDays
+		return clock.CountDays(entry.LocalDate, today) > slopeWindowDays
 	})
-	if len(recent) == 0 || countDays(recent[0].LocalDate, recent[len(recent)-1].LocalDate) < daysPerWeek {
+	if len(recent) == 0 || clock.CountDays(recent[0].LocalDate, recent[len(recent)-1].LocalDate) < daysPerWeek {
 		return nil
 	}
 	var sumDays, sumKg, sumSquaredDays, sumProducts float64
 	for _, entry := range recent {
-		days := float64(countDays(today, entry.LocalDate))
+		days := float64(clock.CountDays(today, entry.LocalDate))
 		sumDays += days
 		sumKg += entry.WeightKg
 		sumSquaredDays += days * days

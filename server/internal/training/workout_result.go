@@ -51,7 +51,7 @@ func RecordWorkout(tx *gorm.DB, user account.User, result WorkoutResult, now tim
 	if err != nil {
 		return err
 	}
-	if err := current.catchUp(); err != nil {
+	if err := current.applyDueChanges(); err != nil {
 		return err
 	}
 	if current.hasActivePlan() && (hasNewHistory || hasAdvanced) {

@@ -3,6 +3,7 @@ package workout
 import (
 	"math"
 
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/track"
 )
 
@@ -11,16 +12,6 @@ const (
 	paceTolerance = 0.03
 	// minPerformedShare of its planned duration keeps a block from counting as skipped.
 	minPerformedShare = 0.5
-)
-
-// BlockKind is the activity of a block.
-type BlockKind string
-
-// The kinds of block.
-const (
-	BlockRun      BlockKind = "run"
-	BlockStrength BlockKind = "strength"
-	BlockMobility BlockKind = "mobility"
 )
 
 // Verdict compares a block with its target.
@@ -36,12 +27,12 @@ const (
 
 // BlockPlan is what the runner was asked to do in a block. The paces are 0 without a target.
 type BlockPlan struct {
-	Kind                BlockKind `json:"kind"`
-	Role                string    `json:"role,omitempty"`
-	Zone                string    `json:"zone,omitempty"`
-	PlannedDurationSec  int       `json:"plannedDurationSec"`
-	FastestPaceSecPerKm float64   `json:"fastestPaceSecPerKm,omitempty"`
-	SlowestPaceSecPerKm float64   `json:"slowestPaceSecPerKm,omitempty"`
+	Kind                planner.BlockKind `json:"kind"`
+	Role                string            `json:"role,omitempty"`
+	Zone                string            `json:"zone,omitempty"`
+	PlannedDurationSec  int               `json:"plannedDurationSec"`
+	FastestPaceSecPerKm float64           `json:"fastestPaceSecPerKm,omitempty"`
+	SlowestPaceSecPerKm float64           `json:"slowestPaceSecPerKm,omitempty"`
 }
 
 // PerformedBlock locates a block in the recording.
@@ -68,11 +59,11 @@ func measureBlock(block PerformedBlock, durationSec, distanceM float64) BlockRes
 	if result.DistanceM > 0 {
 		result.PaceSecPerKm = getPaceSecPerKm(durationSec, distanceM)
 	}
-	result.Verdict = judgeBlock(result)
+	result.Verdict = getVerdict(result)
 	return result
 }
 
-func judgeBlock(block BlockResult) Verdict {
+func getVerdict(block BlockResult) Verdict {
 	hasTarget := block.FastestPaceSecPerKm > 0 && block.SlowestPaceSecPerKm > 0
 	switch {
 	case float64(block.DurationSec) < minPerformedShare*float64(block.PlannedDurationSec):

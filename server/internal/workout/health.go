@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"stridehold/server/internal/account"
+	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/track"
 )
 
@@ -30,9 +31,9 @@ type Health struct {
 	Calories          int
 }
 
-func (h Health) validate(fields fieldErrors, fieldPrefix string) {
-	fields.require(len(h.HeartRateBpm) <= track.MaxFixCount, fieldPrefix+"heartRate", "too_many")
-	fields.require(len(h.HeartRateOffsetMs) == len(h.HeartRateBpm), fieldPrefix+"heartRate", "invalid")
+func (h Health) validate(fields apierror.FieldReasons, fieldPrefix string) {
+	fields.Require(len(h.HeartRateBpm) <= track.MaxFixCount, fieldPrefix+"heartRate", "too_many")
+	fields.Require(len(h.HeartRateOffsetMs) == len(h.HeartRateBpm), fieldPrefix+"heartRate", "invalid")
 	requireRange(fields, fieldPrefix+"steps", h.Steps, 0, maxSteps)
 	requireRange(fields, fieldPrefix+"calories", h.Calories, 0, maxCalories)
 }
@@ -83,9 +84,9 @@ func (w *Workout) estimateMissingCalories(weightKg float64) {
 
 // AttachHealth applies values that the health store delivered after the upload.
 func (s *Service) AttachHealth(ctx context.Context, userID, workoutID uuid.UUID, health Health) (Workout, error) {
-	fields := fieldErrors{}
+	fields := apierror.FieldReasons{}
 	health.validate(fields, "")
-	if err := fields.toError(); err != nil {
+	if err := fields.ToError(); err != nil {
 		return Workout{}, err
 	}
 	var workout Workout

@@ -7,6 +7,7 @@ import (
 	"github.com/uber/h3-go/v4"
 
 	"stridehold/server/internal/clock"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/territory"
 	"stridehold/server/internal/track"
 )
@@ -35,12 +36,12 @@ type measurement struct {
 	paceSegments []Split
 }
 
-func measure(upload Upload, now time.Time) measurement {
+func measureUpload(upload Upload, now time.Time) measurement {
 	excludedIntervals := slices.Clone(upload.Pauses)
 	durationSec := upload.getActiveSec(track.Interval{EndOffsetMs: upload.ElapsedMs})
 	runDurationSec := durationSec
 	for _, block := range upload.Blocks {
-		if block.Kind != BlockRun {
+		if block.Kind != planner.KindRun {
 			excludedIntervals = append(excludedIntervals, block.Interval)
 			runDurationSec -= upload.getActiveSec(block.Interval)
 		}
@@ -148,7 +149,7 @@ func getUnplannedType(upload Upload) string {
 	switch {
 	case upload.Source != SourceNone:
 		return typeFreeRun
-	case slices.ContainsFunc(upload.Blocks, func(block PerformedBlock) bool { return block.Kind == BlockStrength }):
+	case slices.ContainsFunc(upload.Blocks, func(block PerformedBlock) bool { return block.Kind == planner.KindStrength }):
 		return typeStrength
 	default:
 		return typeMobility

@@ -18,7 +18,7 @@ const (
 )
 
 // findConflicts returns the stored workout with upload's id, whoever owns it, and the valid
-// workouts of the same user that record the same outing, oldest first.
+// workouts of the same user that record the same activity, oldest first.
 func findConflicts(tx *gorm.DB, upload Workout) (duplicate *Workout, overlapping []Workout, err error) {
 	var candidates []Workout
 	err = tx.Raw(`
@@ -33,16 +33,16 @@ func findConflicts(tx *gorm.DB, upload Workout) (duplicate *Workout, overlapping
 		if candidate.ID == upload.ID {
 			return &candidate, nil, nil
 		}
-		if isSameOuting(candidate, upload) {
+		if isSameActivity(candidate, upload) {
 			overlapping = append(overlapping, candidate)
 		}
 	}
 	return nil, overlapping, nil
 }
 
-// isSameOuting ignores an overlap that uncorrected clock offsets can cause between consecutive
+// isSameActivity ignores an overlap that uncorrected clock offsets can cause between consecutive
 // workouts. An invalid workout earns nothing, so it never displaces another.
-func isSameOuting(first, second Workout) bool {
+func isSameActivity(first, second Workout) bool {
 	if first.Status == StatusInvalid || second.Status == StatusInvalid {
 		return false
 	}
@@ -51,9 +51,9 @@ func isSameOuting(first, second Workout) bool {
 	return overlap > min(overlapTolerance, shorter/2)
 }
 
-// findPrevailing returns the overlapping workout that takes precedence over upload: a phone's
-// recording beats a watch import, and otherwise the stored one wins. It is nil when upload prevails.
-func findPrevailing(upload Workout, overlapping []Workout) *Workout {
+// findPreferredWorkout returns the overlapping workout that takes precedence over upload: a phone's
+// recording beats a watch import, and otherwise the stored one wins. It is nil when upload takes precedence.
+func findPreferredWorkout(upload Workout, overlapping []Workout) *Workout {
 	index := slices.IndexFunc(overlapping, func(stored Workout) bool {
 		return stored.Source != SourceWatch || upload.Source == SourceWatch
 	})
@@ -63,8 +63,8 @@ func findPrevailing(upload Workout, overlapping []Workout) *Workout {
 	return &overlapping[index]
 }
 
-// adoptHeartRate copies other's heart rate unless w has its own, and reports whether it did.
-func (w *Workout) adoptHeartRate(other Workout) bool {
+// copyMissingHeartRate copies other's heart rate unless w has its own, and reports whether it did.
+func (w *Workout) copyMissingHeartRate(other Workout) bool {
 	if w.AvgHr != nil || other.AvgHr == nil {
 		return false
 	}
@@ -72,10 +72,10 @@ func (w *Workout) adoptHeartRate(other Workout) bool {
 	return true
 }
 
-// inheritImports carries over what the replaced watch imports have already recorded.
-func (w *Workout) inheritImports(imports []Workout) {
+// mergeImports carries over what the replaced watch imports have already recorded.
+func (w *Workout) mergeImports(imports []Workout) {
 	for _, replaced := range imports {
-		w.adoptHeartRate(replaced)
+		w.copyMissingHeartRate(replaced)
 		w.Feedback = cmp.Or(w.Feedback, replaced.Feedback)
 		w.XPEarned += replaced.XPEarned
 		if replaced.IsSessionCompleted && !w.IsSessionCompleted {

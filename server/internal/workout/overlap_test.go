@@ -10,7 +10,7 @@ import (
 	"stridehold/server/internal/httpapi/generated"
 )
 
-// buildPhoneAndWatchRuns returns one outing twice: 6,050 m from 08:30 to 09:00 UTC on the phone,
+// buildPhoneAndWatchRuns returns one activity twice: 6,050 m from 08:30 to 09:00 UTC on the phone,
 // and 5,500 m from 09:32 to 10:00 at +01:00 with a heart rate on the watch.
 func buildPhoneAndWatchRuns(server *apitest.Server) (phone, watch generated.WorkoutUpload) {
 	watch = server.BuildReportedRun(generated.WorkoutSourceWatch, 5500, 28*time.Minute)

@@ -2,14 +2,12 @@ package workout
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"stridehold/server/internal/apierror"
 	"stridehold/server/internal/database"
 )
 
@@ -41,10 +39,5 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, request database.P
 }
 
 func findWorkout(tx *gorm.DB, userID, workoutID uuid.UUID) (Workout, error) {
-	var workout Workout
-	err := tx.Take(&workout, "id = ? AND user_id = ?", workoutID, userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Workout{}, apierror.NotFound("workout")
-	}
-	return workout, err
+	return database.TakeRow[Workout](tx.Where("id = ? AND user_id = ?", workoutID, userID), "workout")
 }

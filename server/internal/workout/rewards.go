@@ -9,6 +9,7 @@ import (
 
 	"stridehold/server/internal/account"
 	"stridehold/server/internal/badge"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/season"
 	"stridehold/server/internal/territory"
 	"stridehold/server/internal/training"
@@ -69,7 +70,7 @@ func (w Workout) describeActivity() badge.Activity {
 		StrengthSetCount:   w.StrengthSetCount,
 	}
 	hasMobility := slices.ContainsFunc(w.Breakdown.Blocks, func(block BlockResult) bool {
-		return block.Kind == BlockMobility && block.Verdict != VerdictSkipped
+		return block.Kind == planner.KindMobility && block.Verdict != VerdictSkipped
 	})
 	if hasMobility {
 		activity.MobilityWorkoutCount = 1

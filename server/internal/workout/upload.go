@@ -24,19 +24,19 @@ type uploader struct {
 }
 
 // Upload stores a finished workout with its cells, points, XP and session, all or nothing. It
-// returns the stored workout unchanged for a repeated id, and the prevailing workout for an
-// outing that is stored already.
+// returns the stored workout unchanged for a repeated id, and the preferred workout for an
+// activity that is stored already.
 func (s *Service) Upload(ctx context.Context, userID uuid.UUID, upload Upload) (Workout, error) {
 	if err := upload.validate(); err != nil {
 		return Workout{}, err
 	}
 	now := s.clock.Now()
-	measured := measure(upload, now)
+	measured := measureUpload(upload, now)
 	measured.workout.UserID = userID
 
 	var workout Workout
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		workout, err = storeOnce(tx, upload, measured, now)
+		workout, err = storeUpload(tx, upload, measured, now)
 		return err
 	})
 	if database.IsUniqueViolation(err) {
@@ -45,7 +45,7 @@ func (s *Service) Upload(ctx context.Context, userID uuid.UUID, upload Upload) (
 	return workout, err
 }
 
-func storeOnce(tx *gorm.DB, upload Upload, measured measurement, now time.Time) (Workout, error) {
+func storeUpload(tx *gorm.DB, upload Upload, measured measurement, now time.Time) (Workout, error) {
 	// The lock serializes one user's uploads, so the checks below cannot race.
 	var owner uploader
 	if err := account.ForUpdate(tx).Table("users").Take(&owner, "id = ?", measured.workout.UserID).Error; err != nil {
@@ -67,23 +67,23 @@ func storeOnce(tx *gorm.DB, upload Upload, measured measurement, now time.Time) 
 	case duplicate != nil:
 		return *duplicate, nil
 	}
-	if prevailing := findPrevailing(measured.workout, overlapping); prevailing != nil {
-		if prevailing.adoptHeartRate(measured.workout) {
-			err = saveHealth(tx, *prevailing)
+	if preferred := findPreferredWorkout(measured.workout, overlapping); preferred != nil {
+		if preferred.copyMissingHeartRate(measured.workout) {
+			err = saveHealth(tx, *preferred)
 		}
-		return *prevailing, err
+		return *preferred, err
 	}
-	return storeNew(tx, owner, upload, measured, overlapping, now)
+	return storeNewWorkout(tx, owner, upload, measured, overlapping, now)
 }
 
-// storeNew stores a workout that replaces the given watch imports, if any.
-func storeNew(tx *gorm.DB, owner uploader, upload Upload, measured measurement, imports []Workout, now time.Time) (Workout, error) {
+// storeNewWorkout stores a workout that replaces the given watch imports, if any.
+func storeNewWorkout(tx *gorm.DB, owner uploader, upload Upload, measured measurement, imports []Workout, now time.Time) (Workout, error) {
 	workout := measured.workout
 	if workout.Status == StatusInvalid {
 		return workout, saveWorkout(tx, workout, upload, nil)
 	}
 
-	workout.inheritImports(imports)
+	workout.mergeImports(imports)
 	completedSession, err := workout.linkSession(tx, upload.SessionID)
 	if err != nil {
 		return Workout{}, err

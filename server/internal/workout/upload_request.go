@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"stridehold/server/internal/apierror"
+	"stridehold/server/internal/planner"
 	"stridehold/server/internal/track"
 )
 
@@ -43,37 +44,21 @@ type Upload struct {
 	Health         Health
 }
 
-// fieldErrors collects a reason code for each rejected field.
-type fieldErrors map[string]string
-
-func (f fieldErrors) require(isValid bool, field, reason string) {
-	if _, isRejected := f[field]; !isValid && !isRejected {
-		f[field] = reason
-	}
-}
-
-func (f fieldErrors) toError() error {
-	if len(f) == 0 {
-		return nil
-	}
-	return apierror.InvalidFields(f)
-}
-
-func requireRange[Number int | float64](fields fieldErrors, field string, value, minimum, maximum Number) {
-	fields.require(value >= minimum, field, "too_small")
-	fields.require(value <= maximum, field, "too_large")
+func requireRange[Number int | float64](fields apierror.FieldReasons, field string, value, minimum, maximum Number) {
+	fields.Require(value >= minimum, field, "too_small")
+	fields.Require(value <= maximum, field, "too_large")
 }
 
 // validate replaces the contract's validator, which is too slow for bodies of this size.
 func (u Upload) validate() error {
-	fields := fieldErrors{}
-	fields.require(slices.Contains([]Source{SourceGPS, SourceTreadmill, SourceWatch, SourceNone}, u.Source), "source", "invalid")
-	fields.require(!u.SentAt.IsZero(), "sentAt", "required")
-	fields.require(!u.EndedAt.IsZero(), "endedAt", "required")
-	fields.require(u.SentAt.Sub(u.EndedAt) <= maxWorkoutAge, "endedAt", "too_small")
+	fields := apierror.FieldReasons{}
+	fields.Require(slices.Contains([]Source{SourceGPS, SourceTreadmill, SourceWatch, SourceNone}, u.Source), "source", "invalid")
+	fields.Require(!u.SentAt.IsZero(), "sentAt", "required")
+	fields.Require(!u.EndedAt.IsZero(), "endedAt", "required")
+	fields.Require(u.SentAt.Sub(u.EndedAt) <= maxWorkoutAge, "endedAt", "too_small")
 	requireRange(fields, "elapsedMs", u.ElapsedMs, 1, track.MaxOffsetMs)
 	if u.hasReportedDistance() {
-		fields.require(u.DistanceM != nil, "distanceM", "required")
+		fields.Require(u.DistanceM != nil, "distanceM", "required")
 	}
 	if u.DistanceM != nil {
 		requireRange(fields, "distanceM", *u.DistanceM, 0, maxDistanceM)
@@ -81,21 +66,21 @@ func (u Upload) validate() error {
 	validateBlocks(fields, u.Blocks)
 	validateSets(fields, u.Sets)
 	u.Health.validate(fields, "health.")
-	if err := fields.toError(); err != nil {
+	if err := fields.ToError(); err != nil {
 		return err
 	}
 	return errors.Join(u.Fixes.Validate(), track.ValidatePauses(u.Pauses))
 }
 
-func validateBlocks(fields fieldErrors, blocks []PerformedBlock) {
-	fields.require(len(blocks) <= maxBlockCount, "blocks", "too_many")
+func validateBlocks(fields apierror.FieldReasons, blocks []PerformedBlock) {
+	fields.Require(len(blocks) <= maxBlockCount, "blocks", "too_many")
 	previousEndMs := 0
 	for index, block := range blocks[:min(len(blocks), maxBlockCount)] {
 		field := fmt.Sprintf("blocks.%d.", index)
 		interval := block.Interval
-		fields.require(slices.Contains([]BlockKind{BlockRun, BlockStrength, BlockMobility}, block.Kind), field+"kind", "invalid")
-		fields.require(len(block.Role) <= maxLabelBytes, field+"role", "too_long")
-		fields.require(len(block.Zone) <= maxLabelBytes, field+"zone", "too_long")
+		fields.Require(slices.Contains([]planner.BlockKind{planner.KindRun, planner.KindStrength, planner.KindMobility}, block.Kind), field+"kind", "invalid")
+		fields.Require(len(block.Role) <= maxLabelBytes, field+"role", "too_long")
+		fields.Require(len(block.Zone) <= maxLabelBytes, field+"zone", "too_long")
 		requireRange(fields, field+"endOffsetMs", interval.EndOffsetMs, 0, track.MaxOffsetMs)
 		requireRange(fields, field+"plannedDurationSec", block.PlannedDurationSec, 0, track.MaxOffsetMs/1000)
 		requireRange(fields, field+"targetFastestPaceSecPerKm", block.FastestPaceSecPerKm, 0, maxPaceSecPerKm)
@@ -107,15 +92,15 @@ func validateBlocks(fields fieldErrors, blocks []PerformedBlock) {
 	}
 }
 
-func validateSets(fields fieldErrors, sets []Set) {
-	fields.require(len(sets) <= maxSetCount, "sets", "too_many")
+func validateSets(fields apierror.FieldReasons, sets []Set) {
+	fields.Require(len(sets) <= maxSetCount, "sets", "too_many")
 	for index, set := range sets[:min(len(sets), maxSetCount)] {
 		field := fmt.Sprintf("sets.%d.", index)
-		fields.require(set.ExerciseID != "", field+"exerciseId", "required")
-		fields.require(len(set.ExerciseID) <= maxExerciseIDBytes, field+"exerciseId", "too_long")
+		fields.Require(set.ExerciseID != "", field+"exerciseId", "required")
+		fields.Require(len(set.ExerciseID) <= maxExerciseIDBytes, field+"exerciseId", "too_long")
 		requireRange(fields, field+"reps", set.Reps, 0, maxReps)
 		requireRange(fields, field+"holdSec", set.HoldSec, 0, maxHoldSec)
-		fields.require(slices.Contains([]string{"", "left", "right"}, set.Side), field+"side", "invalid")
+		fields.Require(slices.Contains([]string{"", "left", "right"}, set.Side), field+"side", "invalid")
 	}
 }
 

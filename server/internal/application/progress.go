@@ -1,7 +1,0 @@
-package application
-
-import "stridehold/server/internal/progress"
-
-func (a *Application) wireProgress() {
-	a.Progress = progress.NewService(a.DB, a.Clock)
-}
