@@ -3,6 +3,7 @@ package clock
 
 import (
 	"fmt"
+	"path"
 	"sync"
 	"time"
 	_ "time/tzdata" // Hosts without a zoneinfo database still resolve every region's zone.
@@ -28,7 +29,8 @@ func LoadLocation(name string) (*time.Location, error) {
 	if location, isCached := locationsByName.Load(name); isCached {
 		return location.(*time.Location), nil
 	}
-	if name == "" || name == "Local" {
+	// The host's zone files also answer to spellings such as "Europe//Lisbon", each a new cache entry.
+	if name == "Local" || name != path.Clean(name) {
 		return nil, fmt.Errorf("%q is not an IANA time zone name", name)
 	}
 	location, err := time.LoadLocation(name)

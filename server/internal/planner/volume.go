@@ -31,6 +31,11 @@ func IsSessionDone(plannedSec, recordedSec int) bool {
 	return recordedSec*100 >= plannedSec*doneSessionPercent
 }
 
+// StartsWithRunWalk reports whether the runner's first month is a walking or run-walk plan.
+func StartsWithRunWalk(runner Runner) bool {
+	return newProfile(runner, nil, time.Time{}).isRunWalk
+}
+
 // CalculateFirstVolume returns the weekly volume of a runner's first month, in seconds.
 func CalculateFirstVolume(runner Runner) int {
 	p := newProfile(runner, nil, time.Time{})

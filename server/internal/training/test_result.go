@@ -165,7 +165,8 @@ func (s *state) saveTest(test FitnessTest) error {
 	if s.plan == nil {
 		return s.startFirstMonth()
 	}
-	if isFirstTest && s.hasActivePlan() {
+	// A beginner continues the run-walk stages, and keeps the volume that they have reached.
+	if isFirstTest && s.hasActivePlan() && !planner.StartsWithRunWalk(s.buildRunner()) {
 		s.plan.WeeklyRunSec = planner.CalculateFirstVolume(s.buildRunner())
 	}
 	if err := s.completeTestSession(test); err != nil {

@@ -216,6 +216,21 @@ func TestFirstTestRaisesAWalkingPlanToTheRunnersVolume(t *testing.T) {
 	assert.Equal(t, 120*60, plan.WeeklyRunSec)
 }
 
+func TestFirstTestKeepsTheVolumeThatABeginnerHasReached(t *testing.T) {
+	runner := newTrainee(t, accounttest.WithPremium(), func(user *account.User) {
+		user.TrainingPreferences.WeeklyRunMinutes, user.TrainingPreferences.LongestRunMinutes = 0, 0
+	})
+	runner.Post("/plans/walking", nil).RequireStatus(http.StatusOK)
+	for _, session := range runner.listSessions("2027-01-04", "2027-02-03") {
+		runner.performSessionOn(session.ScheduledDate.String())
+	}
+	runner.setDate("2027-02-04")
+
+	runner.saveTest(900)
+
+	assert.Equal(t, 99*60, runner.getPlan().WeeklyRunSec)
+}
+
 func TestTrainingNeedsAFinishedOnboarding(t *testing.T) {
 	newTrainee(t, accounttest.WithoutOnboarding()).Get("/home").RequireError(http.StatusForbidden, "onboarding_required")
 }
