@@ -109,8 +109,8 @@ test('cells in their last days get a route that saves them', async ({ server, op
 
   const page = await openPhone(runner);
   await openMap(page);
-  await expect(findText(page, `route saves all ${cells.length}`)).toBeVisible();
-  await pressButton(page, 'Walk this route');
+  await expect(findText(page, `route saves all ${cells.length}`).last()).toBeVisible();
+  await pressButton(page, 'Follow this route');
   await expect(findText(page, `${cells.length} cells to save`)).toBeVisible();
 });
 
