@@ -2,7 +2,7 @@ import { i18n } from '../i18n';
 import { formatRunnerName } from './community';
 import { formatDate } from './time';
 
-function getTarget({ kind, h3Indexes, actor, postId }) {
+function getTarget({ kind, h3Indexes, actor, postId, seasonMonth }) {
   switch (kind) {
     case 'invasion':
     case 'cellsFaded':
@@ -11,7 +11,7 @@ function getTarget({ kind, h3Indexes, actor, postId }) {
     case 'comment':
       return { screen: 'Post', params: { postId } };
     case 'seasonResult':
-      return { screen: 'Ranking' };
+      return { screen: 'Ranking', params: { month: seasonMonth } };
     default:
       return kind === 'friendAccepted' && actor
         ? { screen: 'RunnerProfile', params: { userId: actor.id } }

@@ -44,7 +44,7 @@ test.each([
     { kind: 'seasonResult', rank: 7, seasonMonth: '2026-12' },
     'You finished number 7 in December',
     'Ranking',
-    undefined,
+    { month: '2026-12' },
   ],
 ])('alert %j reads "%s" and opens %s', async (overrides, title, name, params) => {
   const { destinations } = await renderAlerts([buildAlert({ isRead: true, ...overrides })]);
