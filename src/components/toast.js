@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { formatError } from '../format/error';
@@ -36,6 +36,10 @@ function moveVisibleToastToNextHost() {
 export function showToast(message, type = 'success') {
   visibleToast = { type, text1: message, onHide: clearVisibleToast };
   Toast.show(visibleToast);
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
 }
 
 /** @param {import('../data/apiError').ApiError} error */
