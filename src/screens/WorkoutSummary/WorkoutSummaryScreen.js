@@ -6,7 +6,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
 import { useOpenScreen } from '../../components/useOpenScreen';
 import { useGetWorkoutQuery } from '../../data/api/workout';
-import { useUpload } from '../../data/useUploads';
+import { useUpload, useUploadQueue } from '../../data/useUploads';
 import { toProvisionalWorkout } from '../../format/workout';
 import { SetsCard } from './SetsCard';
 import { SummaryHero } from './SummaryHero';
@@ -25,6 +25,7 @@ export function WorkoutSummaryScreen({ route }) {
   const { t } = useTranslation('workout');
   const openScreen = useOpenScreen();
   const upload = useUpload(route.params.workoutId);
+  const queue = useUploadQueue();
   const isQueued = upload !== undefined && upload.status !== 'uploaded';
   const workoutId = upload?.resultId ?? route.params.workoutId;
   const query = useGetWorkoutQuery({ workoutId }, { skip: isQueued });
@@ -39,7 +40,7 @@ export function WorkoutSummaryScreen({ route }) {
       footer={
         isJustFinished ? <Button title={t('done')} onPress={() => openScreen('Tabs')} /> : null
       }
-      onRefresh={isQueued ? undefined : query.refetch}
+      onRefresh={isQueued ? queue.flush : query.refetch}
     >
       {shownWorkout ? <SummaryHero workout={shownWorkout} isAnimated={isJustFinished} /> : null}
       {isQueued ? (

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
 import { buildUser } from '../../../test/builders/account';
 import { buildPostDraft } from '../../../test/builders/community';
@@ -220,6 +221,17 @@ describe('a workout on the phone', () => {
 
     api.setRecord(UPLOAD_ROUTE, buildWorkout(capture));
     pressButton('Upload now');
+
+    expect(await screen.findByLabelText('7 captured')).toBeOnTheScreen();
+  });
+
+  test('is sent again by a pull to refresh', async () => {
+    const records = { [UPLOAD_ROUTE]: buildErrorRecord() };
+    const { api } = await renderSummary({}, { prepare: storeQueuedWorkout, records });
+    await screen.findByRole('button', { name: 'Upload now' });
+    api.setRecord(UPLOAD_ROUTE, buildWorkout(capture));
+
+    await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
     expect(await screen.findByLabelText('7 captured')).toBeOnTheScreen();
   });
