@@ -3555,8 +3555,10 @@ components:
         kind:
           type: string
           enum:
+            - afterTest
             - monthReview
             - screening
+            - nextGoal
             - idle
             - firstTest
             - retest
@@ -3565,6 +3567,10 @@ components:
         dayCount:
           type: integer
           description: Days since the last activity (idle) or the last test (retest).
+        sessionId:
+          type: string
+          format: uuid
+          description: The test session whose remaining blocks are due (afterTest).
     HomeWeek:
       type: object
       required:

@@ -153,10 +153,14 @@ components:
       properties:
         kind:
           type: string
-          enum: [monthReview, screening, idle, firstTest, retest, checkIn, weighIn]
+          enum: [afterTest, monthReview, screening, nextGoal, idle, firstTest, retest, checkIn, weighIn]
         dayCount:
           type: integer
           description: Days since the last activity (idle) or the last test (retest).
+        sessionId:
+          type: string
+          format: uuid
+          description: The test session whose remaining blocks are due (afterTest).
     HomeWeek:
       type: object
       required: [startDate, doneCount, plannedCount, sessions]

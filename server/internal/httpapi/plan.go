@@ -151,7 +151,11 @@ func toPlan(plan training.PlanView) generated.Plan {
 }
 
 func toHomePrompt(prompt training.Prompt) generated.HomePrompt {
-	return generated.HomePrompt{Kind: generated.HomePromptKind(prompt.Kind), DayCount: omitZero(prompt.DayCount)}
+	return generated.HomePrompt{
+		Kind:      generated.HomePromptKind(prompt.Kind),
+		DayCount:  omitZero(prompt.DayCount),
+		SessionID: prompt.SessionID,
+	}
 }
 
 func toMonthOutline(outline training.MonthOutline) generated.MonthOutline {

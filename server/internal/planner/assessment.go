@@ -1,6 +1,9 @@
 package planner
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
 // Verdict rates a target time against the projected one.
 type Verdict string
@@ -83,7 +86,7 @@ func projectMas(masKmh, monthCount float64) float64 {
 }
 
 // findEarliestRaceDate projects the plan until it holds the required long run,
-// then adds the taper. Training since the anchor date counts as preparation.
+// then adds the taper. Training so far counts as preparation.
 func (p profile) findEarliestRaceDate(input MonthInput, today time.Time) time.Time {
 	rule := raceRules[p.distance]
 	longRunDate, isReached := p.findRequiredLongRun(input, removeSkippedRecords(input.History))
@@ -101,11 +104,24 @@ func (p profile) findEarliestRaceDate(input MonthInput, today time.Time) time.Ti
 	if !isReached {
 		return time.Time{}
 	}
-	earliestDate := addDays(input.AnchorDate, rule.minPreparationWeeks*daysPerWeek)
+	earliestDate := addDays(findPreparationStartDate(input), rule.minPreparationWeeks*daysPerWeek)
 	if taperedDate := addDays(longRunDate, len(rule.taperPercents)*daysPerWeek); taperedDate.After(earliestDate) {
 		return taperedDate
 	}
 	return earliestDate
+}
+
+// findPreparationStartDate returns the anchor date, or the start of the planned
+// running that led up to it: a subscription or a repeated month sets a new anchor.
+func findPreparationStartDate(input MonthInput) time.Time {
+	startDate := input.AnchorDate
+	for _, record := range slices.Backward(input.History) {
+		isPlannedRun := record.Status == StatusDone && record.RunSec > 0 && !record.IsOptional
+		if isPlannedRun && record.Date.Before(startDate) && countDays(record.Date, startDate) <= restartPauseDays {
+			startDate = record.Date
+		}
+	}
+	return startDate
 }
 
 // findRequiredLongRun returns the date of the first run that is long enough

@@ -67,7 +67,7 @@ func (g *generator) applyRace(load *dayLoad, date time.Time, week planWeek) {
 		}
 		load.isRest = load.isRest || daysToRace == 1
 		load.allowsQuality = load.allowsQuality && daysToRace > 2
-		load.allowsStrength = daysToRace > raceStrengthGapDays
+		load.allowsStrength = !load.isRaceWeek
 	}
 
 	for _, race := range selectPrecedingRecords(g.records, date, longestRunWindowDays) {

@@ -58,10 +58,12 @@ func solveRaceTimeSec(distanceM, masKmh, enduranceIndex float64) int {
 	return roundToInt(timeSec)
 }
 
+// racePaceSpread is how far the first and last paces of a race lie from its mean pace.
+const racePaceSpread = 0.015
+
 // CalculateRaceSplits returns a checkpoint every kilometre up to 10 km, and
 // every 5 km beyond. The pace goes from 1.5 % slower than the mean to 1.5 % faster.
 func CalculateRaceSplits(distance Distance, finishSec int) []Split {
-	const paceSpread = 0.015
 	totalM := raceRules[distance].distanceM
 	stepM := 1000.0
 	if totalM > 10000 {
@@ -73,7 +75,7 @@ func CalculateRaceSplits(distance Distance, finishSec int) []Split {
 	for previousM < totalM {
 		distanceM := min(previousM+stepM, totalM)
 		fraction := distanceM / totalM
-		elapsedSec := float64(finishSec) * fraction * (1 + paceSpread*(1-fraction))
+		elapsedSec := float64(finishSec) * fraction * (1 + racePaceSpread*(1-fraction))
 		splits = append(splits, Split{
 			DistanceM:    distanceM,
 			ElapsedSec:   roundToInt(elapsedSec),

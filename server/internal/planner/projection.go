@@ -101,8 +101,14 @@ func OutlineSeason(input MonthInput) ([]SeasonWeek, error) {
 	firstMonday := addDays(input.StartDate, -getWeekdayIndex(input.StartDate))
 	add := func(record Record, phase Phase, isRecoveryWeek bool) {
 		weekIndex := countDays(firstMonday, record.Date) / daysPerWeek
+		// A paused week is not part of the return that follows it.
 		for len(weeks) <= weekIndex {
-			weeks = append(weeks, SeasonWeek{StartDate: addDays(firstMonday, len(weeks)*daysPerWeek), Phase: phase})
+			startDate := addDays(firstMonday, len(weeks)*daysPerWeek)
+			week := SeasonWeek{StartDate: startDate, Phase: phase}
+			if isPaused(input.Pauses, startDate) {
+				week.Phase = g.findPhase(startDate)
+			}
+			weeks = append(weeks, week)
 		}
 		weeks[weekIndex].addRecord(record, phase, isRecoveryWeek)
 	}

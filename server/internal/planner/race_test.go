@@ -182,3 +182,24 @@ func TestRunWalkPlanDoesNotScheduleAMarathon(t *testing.T) {
 	assert.Empty(t, filterByType(month.Sessions, planner.TypeRace))
 	assert.Contains(t, listReasonCodes(month.Reasons), planner.ReasonRaceNotScheduled)
 }
+
+func TestRaceBlockIsPacedAroundItsPredictedMean(t *testing.T) {
+	block := planner.Block{Kind: planner.KindRun, Effort: planner.EffortRace, DurationSec: 3000, DistanceM: 10000}
+
+	paces, hasPaces := planner.CalculateBlockPaces(block, 14)
+
+	require.True(t, hasPaces)
+	assert.InDelta(t, 304.5, paces.SlowSecPerKm, 0.01)
+	assert.InDelta(t, 295.5, paces.FastSecPerKm, 0.01)
+}
+
+func TestRaceWeekHasNoStrength(t *testing.T) {
+	runner := newRacer(planner.Distance10K, raceSunday)
+	runner.TrainingWeekdays, runner.LongRunWeekday = []int{1, 3, 5, 6}, 6
+
+	for _, session := range projectSessions(t, newInput(runner), 6) {
+		if session.Phase == planner.PhaseTaper {
+			assert.False(t, planner.NewRecord(session, planner.StatusPlanned).HasStrength, "strength on %s", session.Date)
+		}
+	}
+}

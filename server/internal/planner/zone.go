@@ -86,6 +86,10 @@ func CalculateZones(runner Runner) []Zone {
 
 // CalculateBlockPaces returns a block's target pace, or false if it goes by feel.
 func CalculateBlockPaces(block Block, masKmh float64) (PaceRange, bool) {
+	if block.Effort == EffortRace {
+		meanSecPerKm := float64(block.DurationSec) * 1000 / block.DistanceM
+		return PaceRange{SlowSecPerKm: meanSecPerKm * (1 + racePaceSpread), FastSecPerKm: meanSecPerKm * (1 - racePaceSpread)}, true
+	}
 	if block.IntensityPctMas == 0 || masKmh == 0 {
 		return PaceRange{}, false
 	}

@@ -65,7 +65,7 @@ func (s *Service) GetHome(ctx context.Context, userID uuid.UUID) (Home, error) {
 	if home.StreakWeeks, err = current.loadStreakWeeks(); err != nil {
 		return Home{}, err
 	}
-	if home.Prompts, err = current.loadPrompts(); err != nil {
+	if home.Prompts, err = current.loadPrompts(home.NextSession); err != nil {
 		return Home{}, err
 	}
 	if home.State == HomeLocked {

@@ -46,7 +46,15 @@ func (s *Service) GetSeasonOverview(ctx context.Context, userID uuid.UUID) (Seas
 	if current.isLocked() {
 		plan = current.buildUnlockedMonth()
 	}
-	input, err := current.loadMonthInput(plan, getLaterDate(current.today, plan.StartDate))
+	todaySessions, err := current.loadSessions(current.today, current.today)
+	if err != nil {
+		return SeasonOverview{}, err
+	}
+	firstDate, err := current.findFirstOpenDate(todaySessions)
+	if err != nil {
+		return SeasonOverview{}, err
+	}
+	input, err := current.loadMonthInput(plan, getLaterDate(firstDate, plan.StartDate))
 	if err != nil {
 		return SeasonOverview{}, err
 	}
