@@ -13,7 +13,7 @@ export function useStartSession(session) {
 
   return {
     icon: Play,
-    title: t(isTest ? 'start.test' : 'start.session'),
+    title: t([`start.${session.type}`, 'start.session']),
     onPress: () =>
       isTest
         ? navigation.navigate('TestIntro')

@@ -79,7 +79,9 @@ export function createCueSchedule(initial) {
     }
     const isDrifting = paceVerdict === 'tooFast' || paceVerdict === 'tooSlow';
     const isDue = durationSec >= Math.max(verdictStartSec + DRIFT_DURATION_SEC, nextDriftCueSec);
-    if (!isDrifting || !isDue || plan.blocks[blockIndex].role === 'recovery') {
+    // A race's pace is a prediction, which the runner is free to beat.
+    const { role, effort } = plan.blocks[blockIndex];
+    if (!isDrifting || !isDue || role === 'recovery' || effort === 'race') {
       return null;
     }
     nextDriftCueSec = durationSec + DRIFT_REPEAT_SEC;

@@ -35,7 +35,7 @@ function describeBlock(block, units) {
     return translate('exerciseBlock', { name });
   }
   if (!isTimedBlock(block)) {
-    return translate('go');
+    return translate(block.effort === 'race' ? 'raceStart' : 'go');
   }
   const duration = spellDuration(block.durationSec);
   if (!block.pace || block.role === 'recovery') {
@@ -58,6 +58,9 @@ export function getCueText(cue, units) {
     case 'block':
       return describeBlock(cue.block, units);
     case 'runComplete':
+      if (cue.nextBlock?.effort === 'race') {
+        return translate('warmUpCompleteBeforeRace');
+      }
       return translate(cue.nextBlock ? 'runCompleteBeforeExercises' : 'runComplete');
     case 'prepare':
       return translate(`prepare.${cue.set.side ?? 'both'}`, { name: cue.name });

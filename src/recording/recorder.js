@@ -109,7 +109,7 @@ export function createRecorder(clock, state, storedFixes) {
     if (!isNewBlock) {
       return;
     }
-    track.resetPace();
+    track.startBlock();
     if (isPlanComplete(plan, progress)) {
       stopwatch.pauseAt(getBlockStartMs(progress));
     } else if (!wasInGpsRun) {
@@ -183,7 +183,11 @@ export function createRecorder(clock, state, storedFixes) {
   const exerciseIntervals = listBlockIntervals().filter(
     ({ block, startOffsetMs, endOffsetMs }) => block.kind !== 'run' && endOffsetMs > startOffsetMs,
   );
-  track.replayFixes(fixes, [...stopwatch.getPauses(), ...exerciseIntervals]);
+  track.replayFixes(
+    fixes,
+    [...stopwatch.getPauses(), ...exerciseIntervals],
+    stopwatch.convertToOffsetMs(getBlockStartMs(progress)),
+  );
 
   return {
     id,

@@ -25,6 +25,7 @@ import {
  * @property {boolean} isOvertime The run block is over and waits for the runner's tap.
  * @property {import('./exerciseBlock').ExerciseBlock | null} exerciseBlock
  * @property {number} distanceM
+ * @property {number} blockDistanceM
  * @property {number} [paceSecPerKm]
  * @property {'onTarget' | 'tooFast' | 'tooSlow'} [paceVerdict]
  * @property {import('./gpsSignal').GpsQuality} gpsQuality
@@ -69,6 +70,7 @@ export function createSnapshot(recorder) {
     isOvertime,
     exerciseBlock: getExerciseBlock(progress),
     distanceM: track.getDistanceM(),
+    blockDistanceM: track.getBlockDistanceM(),
     paceSecPerKm,
     paceVerdict: isOvertime
       ? undefined

@@ -41,10 +41,14 @@ export function getDeadlineMs(plan, progress) {
   return isTimedBlock(block) ? getBlockStartMs(progress) + block.durationSec * 1000 : undefined;
 }
 
-/** A run that precedes exercises or the finish goes on until a tap: the runner may not be home. */
+/**
+ * A run goes on until a tap if it precedes exercises or the finish, as the runner may not be home,
+ * or a race, whose start time is the organizer's.
+ */
 function waitsForRunner(plan, progress) {
   const [block, nextBlock] = plan.blocks.slice(getBlockIndex(progress));
-  return plan.kind === 'workout' && block.kind === 'run' && nextBlock?.kind !== 'run';
+  const needsTap = nextBlock?.kind !== 'run' || nextBlock.effort === 'race';
+  return plan.kind === 'workout' && block.kind === 'run' && needsTap;
 }
 
 /**

@@ -32,6 +32,12 @@ test('a run before exercises continues until the runner ends it', () => {
   expect(getBlockIndex(progress)).toBe(0);
 });
 
+test('the warm-up before a race continues until the runner ends it', () => {
+  const { progress } = advancePlan([MINUTE_RUN, buildRunBlock({ effort: 'race' })], 600000);
+
+  expect(getBlockIndex(progress)).toBe(0);
+});
+
 test('a race continues past its predicted time', () => {
   const { progress } = advancePlan([buildRunBlock({ effort: 'race' }), MINUTE_RUN], 3600000);
 

@@ -127,7 +127,11 @@ const TEMPLATES = {
     codes: ['race'],
     blocks: [
       buildEasyBlock('warmUp', 600),
-      { ...buildRunBlock('main', 'race', 3210), distanceM: 10000 },
+      {
+        ...buildRunBlock('main', 'race', 3210),
+        distanceM: 10000,
+        pace: { slowSecPerKm: 326, fastSecPerKm: 316 },
+      },
       buildRunBlock('coolDown', 'walk', 300),
     ],
   },

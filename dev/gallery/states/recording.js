@@ -162,6 +162,18 @@ const liveStates = [
   { name: 'live-too-slow', prepare: recordIntervals(12.2) },
   { name: 'live-paused', prepare: recordIntervals(13.3, ({ recorder }) => recorder.pause()) },
   { name: 'live-signal-lost', prepare: recordIntervals(13.3, ({ wait }) => wait(40)) },
+  {
+    name: 'live-race-start',
+    prepare: recordRun(buildSessionPlan('race'), ({ run }) => run(640, 8.6)),
+  },
+  {
+    name: 'live-race',
+    prepare: recordRun(buildSessionPlan('race'), async ({ recorder, run }) => {
+      await run(600, 8.6);
+      recorder.endBlock();
+      await run(400, 11.3, 172);
+    }),
+  },
   { name: 'live-free-run', prepare: recordFreeRun() },
   {
     name: 'live-keep-alive',

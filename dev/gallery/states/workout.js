@@ -91,6 +91,27 @@ const strengthRoutine = buildWorkout({
   sets,
   setCount: 8,
 });
+const raceSession = buildSession('race');
+const raceRun = {
+  ...intervalRun,
+  type: 'race',
+  distanceM: 11460,
+  durationSec: 3700,
+  runDurationSec: 3700,
+  blocks: [
+    buildEasyBlock('warmUp', 600, 418),
+    buildWorkoutBlock({
+      role: 'main',
+      zone: 'race',
+      plannedDurationSec: 3210,
+      durationSec: 3100,
+      distanceM: 10020,
+      paceSecPerKm: 309,
+      targetFastestPaceSecPerKm: 316,
+      targetSlowestPaceSecPerKm: 326,
+    }),
+  ],
+};
 const treadmillRun = buildWorkout({ source: 'treadmill', distanceM: 7000, xpEarned: 70 });
 const watchRun = buildWorkout({ source: 'watch', avgHr: 149, maxHr: 171, steps: 7040 });
 const invalidRun = buildWorkout({
@@ -150,6 +171,10 @@ export const states = [
   buildSummaryState('blocks', { play: scrollTo('Planned and done') }),
   buildSummaryState('miles', { user: buildUser({ units: 'imperial' }), play: scrollTo('Splits') }),
   buildSummaryState('hybrid', { workout: hybridRun }),
+  buildSummaryState('race', {
+    workout: raceRun,
+    records: { 'GET /sessions/{sessionId}': raceSession },
+  }),
   buildSummaryState('strength', { workout: strengthRoutine }),
   buildSummaryState('treadmill', { workout: treadmillRun }),
   buildSummaryState('watch', { workout: watchRun }),

@@ -108,12 +108,14 @@ export function GoalForm({ frame }) {
   const { colors } = useTheme();
   const { goal, allowedGoals, allowsWeightLossWording } = useCurrentUser();
   const [updateMe] = useUpdateMeMutation();
+  const { clock } = useServices();
+  const hasRaceAhead = goal?.raceDate >= formatDate(clock.now(), 'iso');
   const form = useForm({
     defaultValues: {
       type: goal?.type ?? null,
       targetDistance: goal?.targetDistance ?? null,
       targetTimeSec: goal?.targetTimeSec ? formatClock(goal.targetTimeSec) : '',
-      raceDate: goal?.raceDate ?? '',
+      raceDate: hasRaceAhead ? goal.raceDate : '',
     },
   });
   const typeField = useFormValue(form, 'type', value => value !== null || t('chooseOne'));

@@ -82,7 +82,7 @@ test.each([
 });
 
 test('a race’s splits count from its start, not from the warm-up', async () => {
-  const { services, runner, startPlan } = await createTestRecorder();
+  const { services, recorder, runner, startPlan } = await createTestRecorder();
   startPlan({
     blocks: [
       buildRunBlock({ role: 'warmUp', durationSec: 150 }),
@@ -91,11 +91,21 @@ test('a race’s splits count from its start, not from the warm-up', async () =>
   });
 
   runner.runNorth(150, 12);
+  recorder.endBlock();
   runner.runNorth(235, 15);
-  expect(services.speech.spokenTexts.at(-1)).toBe('Go. Enjoy your run.');
+  expect(services.speech.spokenTexts.at(-1)).toBe('Go. Start calmly, and finish strong.');
   runner.runNorth(5, 15);
 
   expect(services.speech.spokenTexts.at(-1)).toMatch(/^1 kilometre/);
+});
+
+test('a runner who beats the predicted race pace is not told to ease off', async () => {
+  const { services, runner, startPlan } = await createTestRecorder();
+  startPlan({ blocks: [{ ...PACED_RUN, effort: 'race' }] });
+
+  runner.runNorth(100, 15);
+
+  expect(services.speech.spokenTexts.slice(1)).toEqual([]);
 });
 
 test('sustained drift from the target is spoken once in 90 s', async () => {

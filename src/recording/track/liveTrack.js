@@ -30,6 +30,7 @@ export function createLiveTrack() {
   });
   let filter = createOutlierFilter(addPoint);
   let latestOffsetMs = 0;
+  let blockOriginM = 0;
 
   function addPoint(point) {
     latestOffsetMs = point.offsetMs;
@@ -53,11 +54,18 @@ export function createLiveTrack() {
     paceWindow.reset();
   }
 
+  /** Measures the pace and the block's distance from here on. */
+  function startBlock() {
+    paceWindow.reset();
+    blockOriginM = odometer.getTotalM();
+  }
+
   /**
    * @param {RecordedFix[]} fixes In time order, none of them inside an excluded interval.
    * @param {Interval[]} excluded
+   * @param {number} [blockStartOffsetMs] The start of the current block.
    */
-  function replayFixes(fixes, excluded) {
+  function replayFixes(fixes, excluded, blockStartOffsetMs = 0) {
     const breaksMs = excluded.map(interval => interval.startOffsetMs).sort((a, b) => b - a);
     for (const fix of fixes) {
       while (breaksMs.at(-1) < fix.offsetMs) {
@@ -65,6 +73,9 @@ export function createLiveTrack() {
         endSection();
       }
       addFix(fix);
+      if (fix.offsetMs <= blockStartOffsetMs) {
+        blockOriginM = odometer.getTotalM();
+      }
     }
   }
 
@@ -72,8 +83,9 @@ export function createLiveTrack() {
     addFix,
     endSection,
     replayFixes,
-    resetPace: paceWindow.reset,
+    startBlock,
     getDistanceM: odometer.getTotalM,
+    getBlockDistanceM: () => odometer.getTotalM() - blockOriginM,
     getPaceSecPerKm: () => paceWindow.getPaceSecPerKm(latestOffsetMs, odometer.getTotalM()),
     getRoute: routeLine.getVertices,
     getCapturedCells: cellDwell.getCapturedCells,

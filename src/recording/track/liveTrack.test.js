@@ -66,3 +66,17 @@ test('the route of a winding four-hour run has at most 300 vertices and keeps it
   expect(route.length).toBeLessThanOrEqual(300);
   expect(route[0]).toEqual({ latitude: 0, longitude: 1 });
 });
+
+test('a replayed track measures the current block from its start', () => {
+  const fixes = Array.from({ length: 201 }, (_, second) => ({
+    offsetMs: second * 1000,
+    latitude: 38 + (second * 4) / METERS_PER_DEGREE,
+    longitude: -9,
+    accuracyM: 5,
+  }));
+  const track = createLiveTrack();
+
+  track.replayFixes(fixes, [], 50000);
+
+  expect(track.getBlockDistanceM()).toBeCloseTo(600, 0);
+});

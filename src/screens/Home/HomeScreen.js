@@ -12,11 +12,13 @@ import { formatWeekKind } from '../../format/plan';
 import { useTheme } from '../../theme';
 import { HomeHero } from './HomeHero';
 import { PromptCard } from './PromptCard';
+import { RaceCountdown } from './RaceCountdown';
 import { Shortcuts } from './Shortcuts';
 import { StreakCard } from './StreakCard';
 import { TrainingTools } from './TrainingTools';
 import { useCurrentHome } from './useCurrentHome';
 import { WeekList } from './WeekList';
+import { WeekNotice } from './WeekNotice';
 import { WeekStrip } from './WeekStrip';
 
 const MAX_PROMPT_COUNT = 2;
@@ -52,6 +54,8 @@ function HomeContent({ home }) {
       {home.prompts.slice(0, MAX_PROMPT_COUNT).map(prompt => (
         <PromptCard key={prompt.kind} prompt={prompt} />
       ))}
+      {home.state === 'active' ? <WeekNotice session={home.nextSession} /> : null}
+      <RaceCountdown home={home} />
       {home.lockedMonth ? <MonthOutlineCard outline={home.lockedMonth} /> : null}
       <KeepAliveCard />
       <StreakCard home={home} />

@@ -9,6 +9,7 @@ import {
   buildWeekSessions,
 } from '../../../test/builders/plan';
 import { buildSession } from '../../../test/builders/session';
+import { storeQueuedWorkout } from '../../../test/builders/workout';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
@@ -175,4 +176,77 @@ test('offers a free run when the plan does not load', async () => {
   await pressButton('Free run');
 
   expect(destinations).toEqual([{ name: 'StartWorkout' }]);
+});
+
+describe('with today’s workout waiting to upload', () => {
+  function renderQueuedHome(durationSec) {
+    return renderHome(buildHome(), {
+      records: { 'PUT /workouts/{workoutId}': PENDING },
+      prepare: services =>
+        storeQueuedWorkout(services, {
+          body: {
+            source: 'none',
+            sessionId: intervals.id,
+            endedAt: '2027-01-13T09:00:00Z',
+            elapsedMs: durationSec * 1000,
+          },
+          figures: { durationSec, runDurationSec: 0 },
+        }),
+    });
+  }
+
+  test('counts the session as done and does not offer it again', async () => {
+    await renderQueuedHome(intervals.durationSec);
+
+    expect(await screen.findByText('2 of 4 done')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
+  });
+
+  test('still offers a session that was cut short', async () => {
+    await renderQueuedHome(300);
+
+    expect(await screen.findByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  });
+});
+
+test('explains a week with less running', async () => {
+  const reasons = [{ code: 'easyRun' }, { code: 'returnWeek', params: { percent: 75 } }];
+  await renderHome(buildHome({ nextSession: { ...hybrid, reasons } }));
+
+  expect(await screen.findByText(/^You’re coming back from a break/)).toBeOnTheScreen();
+});
+
+test('counts the days to the race and opens its outlook', async () => {
+  const goal = { type: 'performance', targetDistance: '10k', raceDate: '2027-01-24' };
+  const { destinations } = await renderHome(buildHome(), { user: buildUser({ goal }) });
+
+  await pressButton(/10 km in 11 days/);
+
+  expect(destinations).toEqual([{ name: 'SeasonOverview' }]);
+});
+
+test('on race day, shows the predicted time and its pace', async () => {
+  await renderHome(buildHome({ nextSession: buildSession('race') }));
+
+  expect(await screen.findByText('53:30')).toBeOnTheScreen();
+  expect(screen.getByText('5:21')).toBeOnTheScreen();
+});
+
+test('after the race, leads to the next goal', async () => {
+  const { destinations } = await renderHome(buildHome({ prompts: [{ kind: 'nextGoal' }] }));
+
+  await pressButton(/What’s next\?/);
+
+  expect(destinations).toEqual([{ name: 'EditGoal' }]);
+});
+
+test('after a retest, starts the rest of its session', async () => {
+  const prompts = [{ kind: 'afterTest', sessionId: intervals.id }];
+  const { destinations } = await renderHome(buildHome({ prompts }));
+
+  await pressButton(/Finish today’s session/);
+
+  expect(destinations).toEqual([
+    { name: 'StartWorkout', params: { sessionId: intervals.id, isAfterTest: true } },
+  ]);
 });

@@ -15,7 +15,7 @@ import { useUnits } from '../../data/useCurrentUser';
 import { formatNumber } from '../../format/number';
 import { addCalendarDays } from '../../format/plan';
 import { buildSessionBars, formatSessionTitle } from '../../format/session';
-import { formatDate } from '../../format/time';
+import { formatClock, formatDate } from '../../format/time';
 import { getMiddlePaceSecPerKm } from '../../recording/paceTarget';
 import { createThemedStyles, useTheme } from '../../theme';
 
@@ -31,15 +31,20 @@ function SessionStats({ session }) {
   const units = useUnits();
   const paceSecPerKm = findTargetPace(session.blocks);
   const strength = session.blocks.find(block => block.kind === 'strength');
-  const distanceM = session.blocks.find(block => block.distanceM)?.distanceM ?? session.distanceM;
+  const race = session.blocks.find(block => block.effort === 'race');
+  const distanceM = race?.distanceM ?? session.distanceM;
 
   return (
     <StatRow>
-      <Stat
-        label={t('home.next.time')}
-        unit={t('units.minutes')}
-        value={formatNumber(session.durationSec / 60)}
-      />
+      {race ? (
+        <Stat label={t('home.next.predicted')} value={formatClock(race.durationSec)} />
+      ) : (
+        <Stat
+          label={t('home.next.time')}
+          unit={t('units.minutes')}
+          value={formatNumber(session.durationSec / 60)}
+        />
+      )}
       {paceSecPerKm ? (
         <Stat
           label={t('home.next.target')}
@@ -61,7 +66,10 @@ function SessionStats({ session }) {
   );
 }
 
-function formatOverline(date, today, t) {
+function formatOverline({ scheduledDate: date, status }, today, t) {
+  if (status === 'done') {
+    return t('home.next.queued');
+  }
   if (date === today) {
     return t('home.next.today');
   }
@@ -81,7 +89,7 @@ export function NextSessionCard({ home: { nextSession: session, today, week } })
   const styles = useStyles();
   const startButton = useStartSession(session);
 
-  const isToday = session.scheduledDate === today;
+  const isToday = session.scheduledDate === today && session.status === 'planned';
   const isDoneToday = week.sessions.some(
     each => each.scheduledDate === today && each.status === 'done',
   );
@@ -100,7 +108,7 @@ export function NextSessionCard({ home: { nextSession: session, today, week } })
         <View style={styles.heading}>
           <View style={styles.titles}>
             <Text variant="overline" color="textSecondary">
-              {formatOverline(session.scheduledDate, today, t)}
+              {formatOverline(session, today, t)}
             </Text>
             <Text variant="subtitle">{formatSessionTitle(session)}</Text>
           </View>

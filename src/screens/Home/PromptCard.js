@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import Scale from 'lucide-react-native/icons/scale';
 import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { Hexagon } from '../../components/Hexagon';
 import { ListRow } from '../../components/ListRow';
 import { createThemedStyles, useTheme } from '../../theme';
 
 const PROMPTS = {
+  afterTest: { icon: Footprints, screenName: 'StartWorkout' },
   monthReview: { icon: CalendarCheck, screenName: 'MonthReview' },
   screening: { icon: HeartPulse, screenName: 'EditScreening' },
+  nextGoal: { icon: Trophy, screenName: 'EditGoal' },
   idle: { icon: MessageCircleHeart, screenName: 'CheckIn' },
   firstTest: { icon: Timer, screenName: 'TestIntro' },
   retest: { icon: Timer, screenName: 'TestIntro' },
@@ -23,7 +27,7 @@ const PROMPTS = {
  * Something that is due. A kind that is newer than the app is left out.
  * @param {{prompt: import('../../data/generated/schema').HomePrompt}} props
  */
-export function PromptCard({ prompt: { kind, dayCount } }) {
+export function PromptCard({ prompt: { kind, dayCount, sessionId } }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -33,7 +37,9 @@ export function PromptCard({ prompt: { kind, dayCount } }) {
     return null;
   }
   const { icon: Icon, screenName } = PROMPTS[kind];
-  const params = kind === 'idle' ? { idleDayCount: dayCount } : undefined;
+  const params = { idle: { idleDayCount: dayCount }, afterTest: { sessionId, isAfterTest: true } }[
+    kind
+  ];
   return (
     <ListRow
       leading={

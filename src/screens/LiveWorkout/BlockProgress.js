@@ -14,7 +14,7 @@ import { formatClock } from '../../format/time';
 import { formatBlockName } from '../../recording/cueText';
 import { createThemedStyles, useTheme } from '../../theme';
 
-const MIN_AVERAGE_PACE_DISTANCE_M = 50;
+export const MIN_AVERAGE_PACE_DISTANCE_M = 50;
 
 export function useCurrentBlock() {
   return useRecording(snapshot => snapshot?.plan.blocks[snapshot.blockIndex]);
@@ -77,7 +77,7 @@ function NextBlock() {
   const { t } = useTranslation('recording');
   const nextBlock = useRecording(snapshot => snapshot?.plan.blocks[snapshot.blockIndex + 1]);
   if (useRecordingField('isOvertime')) {
-    return t('live.overtime');
+    return t(nextBlock?.effort === 'race' ? 'live.awaitingRace' : 'live.overtime');
   }
   if (!nextBlock) {
     return t('live.lastBlock');

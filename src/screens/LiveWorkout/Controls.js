@@ -9,7 +9,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { useRecorder, useRecordingField } from '../../data/useRecording';
+import { useRecorder, useRecording, useRecordingField } from '../../data/useRecording';
+import { isRaceDistanceCovered } from '../../recording/race';
 import { createThemedStyles, useTheme } from '../../theme';
 
 /**
@@ -66,19 +67,33 @@ export function Controls({ action, skip, onFinish }) {
   );
 }
 
+function selectIsNearFinishLine(snapshot) {
+  const block = snapshot?.plan.blocks[snapshot.blockIndex];
+  return (
+    block?.effort === 'race' && isRaceDistanceCovered(snapshot.blockDistanceM, block.distanceM)
+  );
+}
+
 /** The controls of a run block, outdoors or on a treadmill. */
 export function RunControls({ onFinish }) {
   const { t } = useTranslation('recording');
   const { endBlock } = useRecorder();
   const { blocks } = useRecordingField('plan');
   const nextBlock = blocks[useRecordingField('blockIndex') + 1];
+  const isOvertime = useRecordingField('isOvertime');
+  const isNearFinishLine = useRecording(selectIsNearFinishLine);
 
-  if (!useRecordingField('isOvertime')) {
+  if (isNearFinishLine) {
+    const action = { title: t('live.finishRace'), icon: Flag, onPress: endBlock };
+    return <Controls action={action} onFinish={onFinish} />;
+  }
+  if (!isOvertime) {
     const skip = nextBlock && { label: t('live.skipBlock'), onPress: endBlock };
     return <Controls skip={skip} onFinish={onFinish} />;
   }
+  const titleKey = nextBlock?.effort === 'race' ? 'startRace' : `beginNext.${nextBlock?.kind}`;
   const action = nextBlock
-    ? { title: t(`live.beginNext.${nextBlock.kind}`), icon: ArrowRight, onPress: endBlock }
+    ? { title: t(`live.${titleKey}`), icon: ArrowRight, onPress: endBlock }
     : { title: t('live.finish'), icon: Flag, onPress: onFinish };
   return <Controls action={action} onFinish={onFinish} />;
 }

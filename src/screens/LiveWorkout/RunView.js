@@ -6,10 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GpsPill } from '../../components/GpsReadiness';
 import { Pill } from '../../components/Pill';
-import { DistanceStat, HeartRateStat, TimeStat } from '../../components/recording/LiveStats';
 import { RunMap } from '../../components/recording/RunMap';
 import { Screen } from '../../components/Screen';
-import { StatRow } from '../../components/Stat';
 import { useRecordingField } from '../../data/useRecording';
 import { getTargetContext } from '../../format/territory';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -17,6 +15,7 @@ import { BlockHeader, SessionBars } from './BlockProgress';
 import { RunControls } from './Controls';
 import { LiveTopBar } from './LiveTopBar';
 import { PacePanel } from './PacePanel';
+import { RunStats } from './RunStats';
 
 function LiveMap({ paddingTop }) {
   const { t } = useTranslation('recording');
@@ -82,11 +81,7 @@ export function RunView({ onFinish }) {
         <BlockHeader />
         <SessionBars />
         <PacePanel />
-        <StatRow>
-          <TimeStat />
-          <DistanceStat />
-          <HeartRateStat />
-        </StatRow>
+        <RunStats />
       </View>
     </Screen>
   );

@@ -7,15 +7,13 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { showErrorToast, showToast } from '../../components/toast';
 import { TopBar } from '../../components/TopBar';
-import { useStartSession } from '../../components/useStartSession';
 import { useRestoreSessionMutation } from '../../data/api/plan';
 import { useSession } from '../../data/useSession';
+import { formatDate } from '../../format/time';
+import { useServices } from '../../services/ServicesContext';
 import { SessionContent } from './SessionContent';
 import { SessionMenu } from './SessionMenu';
-
-function StartButton({ session }) {
-  return <Button {...useStartSession(session)} />;
-}
+import { StartButton } from './StartButton';
 
 function RestoreButton({ sessionId }) {
   const { t } = useTranslation('plan');
@@ -53,14 +51,17 @@ function WorkoutButton({ workoutId }) {
 }
 
 /** Returns the session's main action, or null for one that can only be read. */
-function renderFooter(session) {
+function renderFooter(session, today) {
   if (!session.isEditable) {
     return session.workoutId ? <WorkoutButton workoutId={session.workoutId} /> : null;
+  }
+  if (session.type === 'race' && session.status === 'planned' && session.scheduledDate > today) {
+    return null;
   }
   return session.status === 'skipped' ? (
     <RestoreButton sessionId={session.id} />
   ) : (
-    <StartButton session={session} />
+    <StartButton session={session} today={today} />
   );
 }
 
@@ -78,12 +79,13 @@ function SessionSkeleton() {
 export function SessionDetailScreen({ route }) {
   const query = useSession(route.params.sessionId);
   const session = query.currentData;
+  const today = formatDate(useServices().clock.now(), 'iso');
   const hasMenu = session?.isEditable && session.status !== 'skipped';
 
   return (
     <Screen
       header={<TopBar>{hasMenu ? <SessionMenu session={session} /> : null}</TopBar>}
-      footer={session ? renderFooter(session) : null}
+      footer={session ? renderFooter(session, today) : null}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<SessionSkeleton />}>

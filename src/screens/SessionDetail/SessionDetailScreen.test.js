@@ -134,3 +134,19 @@ test('says why a skipped session cannot come back', async () => {
 
   expect(await screen.findByText(/no longer fits on its day/)).toBeOnTheScreen();
 });
+
+test('warns before a later session is started on a day that does not suit it', async () => {
+  const items = [{ date: '2027-01-13', isAllowed: false, reason: { code: 'moveHardDays' } }];
+  await renderSession(buildSession('intervals', { scheduledDate: '2027-01-15' }), {
+    'GET /sessions/{sessionId}/move-options': { items },
+  });
+
+  expect(await screen.findByText(/moves to today. That would put two hard/)).toBeOnTheScreen();
+});
+
+test('a race cannot be started before its day', async () => {
+  await renderSession(buildSession('race', { scheduledDate: '2027-01-17' }));
+
+  await screen.findByText('Race day');
+  expect(screen.queryByRole('button', { name: 'Warm up for the race' })).toBeNull();
+});

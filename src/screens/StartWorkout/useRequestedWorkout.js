@@ -21,15 +21,24 @@ function formatTotalDuration(blocks) {
  * @returns {{workout?: object, subtitle?: string, query?: object}} Until there is a `workout`,
  *   `query` says why not.
  */
-export function useRequestedWorkout({ sessionId, routineId, isTestWarmUp }) {
+export function useRequestedWorkout({ sessionId, routineId, isTestWarmUp, isAfterTest }) {
   const { t } = useTranslation('recording');
   const units = useUnits();
   const sessionQuery = useSession(sessionId);
   const routinesQuery = useListRoutinesQuery(routineId ? undefined : skipToken);
   const eligibilityQuery = useGetTestEligibilityQuery(isTestWarmUp ? undefined : skipToken);
 
+  const session = sessionQuery.currentData;
+  if (session && isAfterTest) {
+    // The test has completed the session, so its remaining blocks are a workout of their own.
+    const testIndex = session.blocks.findIndex(block => block.effort === 'maximal');
+    const blocks = session.blocks.slice(testIndex + 1);
+    return {
+      workout: { type: 'freeRun', title: t('start.afterTest'), blocks },
+      subtitle: formatTotalDuration(blocks),
+    };
+  }
   if (sessionId) {
-    const session = sessionQuery.currentData;
     return session
       ? {
           workout: {

@@ -44,6 +44,8 @@ export function FeedbackCard({ workout }) {
   const [painDraft, setPainDraft] = useState(null);
   const { feedback } = workout;
   const advice = findAdvice(feedback);
+  const hasEffortNote =
+    Boolean(workout.sessionId) && ['tooEasy', 'tooHard'].includes(feedback.effort);
 
   async function handleSave(workoutFeedback) {
     const { error } = await saveFeedback({ workoutId: workout.id, workoutFeedback });
@@ -66,6 +68,11 @@ export function FeedbackCard({ workout }) {
           value={feedback.effort}
           onChange={effort => handleSave({ ...feedback, effort })}
         />
+        {hasEffortNote ? (
+          <Text variant="caption" color="textSecondary">
+            {t(`feedback.notes.${feedback.effort}`)}
+          </Text>
+        ) : null}
         <ListRow
           icon={Stethoscope}
           tint={colors.blocks.intervals}

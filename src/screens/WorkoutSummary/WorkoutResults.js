@@ -9,6 +9,7 @@ import { BlocksCard } from './BlocksCard';
 import { DetailsCard } from './DetailsCard';
 import { FeedbackCard } from './FeedbackCard';
 import { findNoticeKey } from './figures';
+import { RaceResult } from './RaceResult';
 import { PointsCard, Rewards } from './Rewards';
 import { SetsCard } from './SetsCard';
 import { SplitsCard } from './SplitsCard';
@@ -45,6 +46,7 @@ export function WorkoutResults({ workout }) {
       <OutcomeNotice workout={workout} />
       {workout.status === 'finished' ? (
         <>
+          <RaceResult workout={workout} />
           <Rewards workout={workout} />
           <FeedbackCard workout={workout} />
           <PostComposer workoutId={workout.id} />
