@@ -116,8 +116,11 @@ func TestWalkerIsPromptedToTestOnlyWhenCleared(t *testing.T) {
 	cleared.Post("/plans/walking", nil)
 	uncleared.Post("/plans/walking", nil)
 
-	assert.Equal(t, []string{"firstTest"}, cleared.listPromptKinds())
-	assert.Empty(t, uncleared.listPromptKinds())
+	cleared.setDate("2027-01-18")
+	uncleared.setDate("2027-01-18")
+
+	assert.Contains(t, cleared.listPromptKinds(), "firstTest")
+	assert.NotContains(t, uncleared.listPromptKinds(), "firstTest")
 }
 
 func TestHealthRunnerChecksInWeekly(t *testing.T) {

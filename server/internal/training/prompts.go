@@ -16,6 +16,7 @@ const (
 	checkInIntervalDays     = 7
 	weighInIntervalDays     = 7
 	screeningIntervalMonths = 3
+	firstTestDelayDays      = 14
 	nextGoalDays            = 14
 )
 
@@ -147,6 +148,8 @@ func (s *state) allowsTestPrompt(nextSession *SessionView) bool {
 func (s *state) listTestPrompts(nextSession *SessionView) []Prompt {
 	switch {
 	case s.findIneligibility() != "" || !s.allowsTestPrompt(nextSession):
+		return nil
+	case s.test == nil && s.plan.MonthIndex == 1 && clock.CountDays(s.plan.StartDate, s.today) < firstTestDelayDays:
 		return nil
 	case s.test == nil:
 		return []Prompt{{Kind: PromptFirstTest}}

@@ -62,3 +62,12 @@ func TestNextGoalPromptLastsTwoWeeksFromTheDayAfterTheRace(t *testing.T) {
 
 	assert.Equal(t, []string{"2027-03-01", "2027-03-14"}, datesWithPrompt)
 }
+
+func TestWalkerIsNotPromptedToTestInTheFirstTwoWeeks(t *testing.T) {
+	runner := newTrainee(t)
+	runner.Post("/plans/walking", nil)
+
+	runner.setDate("2027-01-17")
+
+	assert.NotContains(t, runner.listPromptKinds(), "firstTest")
+}

@@ -50,5 +50,5 @@ test('has no predictions without a test', async () => {
   await renderSeason({ zones: [], predictions: [], assessment: undefined });
 
   await screen.findByText('Phase by phase');
-  expect(screen.queryByText('If you raced today')).toBeNull();
+  expect(screen.queryByText('Predicted race times')).toBeNull();
 });
