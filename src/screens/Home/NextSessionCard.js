@@ -82,7 +82,7 @@ function formatOverline({ scheduledDate: date, status }, today, t) {
  * The content of Home's hero while a session is ahead. Only today's session starts from here.
  * @param {{home: import('../../data/generated/schema').Home}} props
  */
-export function NextSessionCard({ home: { nextSession: session, today, week } }) {
+export function NextSessionCard({ home: { nextSession: session, today, week, prompts } }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -93,6 +93,8 @@ export function NextSessionCard({ home: { nextSession: session, today, week } })
   const isDoneToday = week.sessions.some(
     each => each.scheduledDate === today && each.status === 'done',
   );
+  const isAfterTest = prompts.some(prompt => prompt.kind === 'afterTest');
+  const doneLabel = t(isAfterTest ? 'home.next.testDone' : 'home.next.doneToday');
   const openSession = () => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
@@ -101,7 +103,7 @@ export function NextSessionCard({ home: { nextSession: session, today, week } })
         <Pill
           icon={isDoneToday ? CircleCheck : Moon}
           tone={isDoneToday ? 'success' : 'neutral'}
-          label={t(isDoneToday ? 'home.next.doneToday' : 'home.next.restToday')}
+          label={isDoneToday ? doneLabel : t('home.next.restToday')}
         />
       )}
       <Touchable onPress={openSession} style={styles.summary}>

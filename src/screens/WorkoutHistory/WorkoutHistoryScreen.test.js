@@ -27,6 +27,12 @@ test('a run with sets is named as a hybrid', async () => {
   expect(await screen.findByText('Easy run + strength')).toBeOnTheScreen();
 });
 
+test('a hybrid’s time is that of its running, like its distance and pace', async () => {
+  await renderHistory([buildWorkout({ durationSec: 5000, setCount: 8 })]);
+
+  expect(await screen.findByText('6.94 km · 42:10 · 6:05 /km')).toBeOnTheScreen();
+});
+
 test('a row opens its summary', async () => {
   const { destinations } = await renderHistory([buildWorkout()]);
 

@@ -60,12 +60,12 @@ function Remark({ workout, status }) {
 }
 
 function formatFigures({ distanceM, durationSec, runDurationSec, setCount }, units, t) {
-  const time = formatClock(durationSec);
   if (distanceM === 0) {
+    const time = formatClock(durationSec);
     return setCount > 0 ? `${time} · ${t('history.sets', { count: setCount })}` : time;
   }
   const pace = units.formatPaceWithUnit((runDurationSec / distanceM) * 1000);
-  return [units.formatDistanceWithUnit(distanceM, 2), time, pace].join(' · ');
+  return [units.formatDistanceWithUnit(distanceM, 2), formatClock(runDurationSec), pace].join(' · ');
 }
 
 /** `status` is the workout's, or that of its upload while it is on the phone. */
