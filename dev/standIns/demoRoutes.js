@@ -14,7 +14,7 @@ function withHeartRate({ fixes }) {
 
 /** Builds a Track from DEMO_START through the demo city, by name. */
 export const DEMO_ROUTES = {
-  'Short loop, 3 km at 10 km/h': () => withHeartRate(buildStreetTrack(SHORT_LOOP, 10)),
+  'Short loop, 3 km at 12.5 km/h': () => withHeartRate(buildStreetTrack(SHORT_LOOP, 12.5)),
   'Long loop, 7.2 km at 11 km/h': () => withHeartRate(buildStreetTrack(LONG_LOOP, 11)),
   'Test effort, 3 km at 15 km/h': () => withHeartRate(buildStreetTrack(SHORT_LOOP, 15)),
   'Car ride, 3 km at 40 km/h': () => buildStreetTrack(SHORT_LOOP, 40),

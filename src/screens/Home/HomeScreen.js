@@ -17,6 +17,7 @@ import { Shortcuts } from './Shortcuts';
 import { StreakCard } from './StreakCard';
 import { TrainingTools } from './TrainingTools';
 import { useCurrentHome } from './useCurrentHome';
+import { UpcomingList } from './UpcomingList';
 import { WeekList } from './WeekList';
 import { WeekNotice } from './WeekNotice';
 import { WeekStrip } from './WeekStrip';
@@ -43,6 +44,13 @@ function HomeSkeleton() {
   );
 }
 
+function SessionList({ home: { week, today, nextSession } }) {
+  if (week.sessions.length === 0 && nextSession) {
+    return <UpcomingList nextSession={nextSession} />;
+  }
+  return <WeekList week={week} today={today} />;
+}
+
 function HomeContent({ home }) {
   const hasWeek = home.state === 'active' || home.week.sessions.length > 0;
 
@@ -59,7 +67,7 @@ function HomeContent({ home }) {
       {home.lockedMonth ? <MonthOutlineCard outline={home.lockedMonth} /> : null}
       <KeepAliveCard />
       <StreakCard home={home} />
-      {hasWeek ? <WeekList week={home.week} today={home.today} /> : null}
+      {hasWeek ? <SessionList home={home} /> : null}
       <Shortcuts hasPlan={Boolean(home.plan)} />
       <TrainingTools state={home.state} />
     </>

@@ -250,3 +250,12 @@ test('after a retest, starts the rest of its session', async () => {
     { name: 'StartWorkout', params: { sessionId: intervals.id, isAfterTest: true } },
   ]);
 });
+
+test('lists the coming sessions when this week has none', async () => {
+  const home = buildHome({ week: buildHomeWeek([]), nextSession: buildWeekSessions(1)[0] });
+
+  await renderHome(home, { records: { 'GET /plans/current': buildPlan() } });
+
+  expect(await screen.findByRole('heading', { name: 'Coming up' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Long run/ })).toBeOnTheScreen();
+});
