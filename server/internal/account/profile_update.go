@@ -152,15 +152,17 @@ func applyRegion(tx *gorm.DB, user *User, regionID string, now time.Time, reason
 	if err != nil {
 		return err
 	}
-	if user.OnboardedAt != nil {
-		seasonRegion, err := region.Find(tx, user.GetSeasonRegionID(now))
+	isChangePending := user.RegionEffectiveAt != nil && now.Before(*user.RegionEffectiveAt)
+	if user.OnboardedAt != nil && !isChangePending {
+		seasonRegion, err := region.Find(tx, user.RegionID)
 		if err != nil {
 			return err
 		}
-		_, seasonEnd, err := seasonRegion.GetMonthBounds(now)
+		_, seasonEnd, err := seasonRegion.GetMonthBounds(user.GetSeasonInstant(now))
 		if err != nil {
 			return err
 		}
+		user.PreviousRegionEffectiveAt = user.RegionEffectiveAt
 		user.PreviousRegionID, user.RegionEffectiveAt = &seasonRegion.ID, new(seasonEnd.UTC())
 	}
 	user.RegionID, user.TimeZone = chosen.ID, chosen.TimeZone

@@ -55,7 +55,9 @@ type User struct {
 	// PreviousRegionID counts for seasons until RegionEffectiveAt; see GetSeasonRegionID.
 	PreviousRegionID  *string
 	RegionEffectiveAt *time.Time
-	TimeZone          string
+	// PreviousRegionEffectiveAt is the RegionEffectiveAt of the change before; see GetSeasonInstant.
+	PreviousRegionEffectiveAt *time.Time
+	TimeZone                  string
 
 	Goal                Goal   `gorm:"default:null"`
 	TargetDistance      string `gorm:"default:null"`
@@ -180,4 +182,18 @@ func (u User) GetSeasonRegionID(instant time.Time) string {
 		return *u.PreviousRegionID
 	}
 	return u.RegionID
+}
+
+// GetSeasonInstant returns an instant within the season in which the user competes at instant.
+// After a change to a region further west, the month that just ended is still running there. The
+// user starts with the following month, so that they never enter two seasons of one month.
+func (u User) GetSeasonInstant(instant time.Time) time.Time {
+	// maxZoneDifference exceeds the difference between any two UTC offsets.
+	const maxZoneDifference = 48 * time.Hour
+	for _, effectiveAt := range []*time.Time{u.PreviousRegionEffectiveAt, u.RegionEffectiveAt} {
+		if effectiveAt != nil && !instant.Before(*effectiveAt) && instant.Sub(*effectiveAt) < maxZoneDifference {
+			return effectiveAt.Add(maxZoneDifference)
+		}
+	}
+	return instant
 }

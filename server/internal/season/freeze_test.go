@@ -1,6 +1,7 @@
 package season_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -174,4 +175,23 @@ func TestMoveWestNeverEntersASecondSeasonOfOneMonth(t *testing.T) {
 	ranking := getRanking(mover, "")
 	assert.Equal(t, "2027-02", ranking.Season.Month)
 	assert.Equal(t, 30, ranking.Standing.Points)
+}
+
+func TestSecondMoveBetweenTwoMonthEndsKeepsThePointsOfTheMonth(t *testing.T) {
+	f := newFixture(t)
+	mover := f.createScorer("Mover", 10, withMoveFromLisbonToNewYork)
+	f.Clock.Set(lisbonJanuaryEnd.Add(time.Hour))
+	f.addPoints(mover, 30, f.Clock.Now())
+
+	mover.Put("/me", map[string]string{"regionId": "de-berlin"}).RequireStatus(http.StatusOK)
+	var err error
+	mover.User, err = account.FindUser(f.DB, mover.ID)
+	require.NoError(t, err)
+	f.addPoints(mover, 5, f.Clock.Now())
+	f.Clock.Advance(10 * 24 * time.Hour)
+	f.addPoints(mover, 7, f.Clock.Now())
+
+	ranking := getRanking(mover, "")
+	assert.Equal(t, "New York", ranking.Season.RegionName)
+	assert.Equal(t, 42, ranking.Standing.Points)
 }

@@ -12,11 +12,7 @@ import (
 	"stridehold/server/internal/region"
 )
 
-const (
-	monthLayout = "2006-01"
-	// maxZoneDifference exceeds the difference between any two UTC offsets.
-	maxZoneDifference = 48 * time.Hour
-)
+const monthLayout = "2006-01"
 
 var idNamespace = uuid.MustParse("6d0f3c0e-58a1-4c57-9a3e-2f4b7c1d9e60")
 
@@ -59,12 +55,5 @@ func findRegionSeason(tx *gorm.DB, regionID string, instant time.Time) (Season, 
 
 // findUserSeason returns the season in which user competes at instant.
 func findUserSeason(tx *gorm.DB, user account.User, instant time.Time) (Season, error) {
-	// After a change to a region further west, the month that just ended is still running there.
-	// The user starts with the following month, so that they never enter two seasons of one month.
-	if effectiveAt := user.RegionEffectiveAt; effectiveAt != nil && !instant.Before(*effectiveAt) {
-		if firstCommonInstant := effectiveAt.Add(maxZoneDifference); instant.Before(firstCommonInstant) {
-			instant = firstCommonInstant
-		}
-	}
-	return findRegionSeason(tx, user.GetSeasonRegionID(instant), instant)
+	return findRegionSeason(tx, user.GetSeasonRegionID(instant), user.GetSeasonInstant(instant))
 }
