@@ -64,9 +64,10 @@ type content struct {
 	Text string
 }
 
-// lockVisiblePost keeps the post from being deleted until tx ends.
+// lockVisiblePost keeps the post from being deleted until tx ends. It locks the author before the
+// post, as an account deletion does, because the opposite order can deadlock with one.
 func lockVisiblePost(tx *gorm.DB, viewer viewer, postID uuid.UUID) (content, error) {
-	return database.TakeRow[content](viewer.query(tx, selectVisiblePost+" FOR KEY SHARE OF posts", postID), "post")
+	return database.TakeRow[content](viewer.query(tx, selectVisiblePost+" FOR KEY SHARE OF author, posts", postID), "post")
 }
 
 func findVisiblePost(tx *gorm.DB, viewer viewer, postID uuid.UUID) (content, error) {
