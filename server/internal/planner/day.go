@@ -135,11 +135,7 @@ func (g *generator) addStrength(session Session, d day, selector exerciseSelecto
 	if session.Type == TypeLong && legDays != 0 {
 		patterns, allowsJumps = longRunPatterns, false
 	}
-	isIntroduction := countDays(g.input.AnchorDate, d.date) < 2*daysPerWeek
-	block, ok := selector.buildStrength(
-		selector.prioritizePatterns(patterns, allowsJumps),
-		isIntroduction || d.isReduced || d.isRecoveryWeek,
-	)
+	block, ok := selector.buildStrength(selector.prioritizePatterns(patterns, allowsJumps), g.countStrengthSets(d, selector.rule))
 	switch {
 	case !ok:
 		return session
@@ -150,6 +146,19 @@ func (g *generator) addStrength(session Session, d day, selector exerciseSelecto
 	}
 	session.Blocks = append(session.Blocks, block)
 	return session
+}
+
+// countStrengthSets takes a set off in a return week, even at a level whose sets have no range.
+func (g *generator) countStrengthSets(d day, rule strengthRule) int {
+	isIntroduction := countDays(g.input.AnchorDate, d.date) < 2*daysPerWeek
+	switch {
+	case d.phase == PhaseReturn:
+		return rule.maxSets - 1
+	case isIntroduction || d.isReduced || d.isRecoveryWeek:
+		return rule.minSets
+	default:
+		return rule.maxSets
+	}
 }
 
 // isOptionalDay refuses an optional session that would take the rest day of the

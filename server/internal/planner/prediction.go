@@ -61,13 +61,27 @@ func solveRaceTimeSec(distanceM, masKmh, enduranceIndex float64) int {
 // racePaceSpread is how far the first and last paces of a race lie from its mean pace.
 const racePaceSpread = 0.015
 
-// CalculateRaceSplits returns a checkpoint every kilometre up to 10 km, and
-// every 5 km beyond. The pace goes from 1.5 % slower than the mean to 1.5 % faster.
-func CalculateRaceSplits(distance Distance, finishSec int) []Split {
+// SplitSpacing is the distance between checkpoints, in races up to 10 km and in longer ones.
+type SplitSpacing struct {
+	shortRaceM, longRaceM float64
+}
+
+// The spacings that match a course's kilometre or mile markers.
+var (
+	KilometerSpacing = SplitSpacing{shortRaceM: 1000, longRaceM: 5000}
+	MileSpacing      = SplitSpacing{shortRaceM: MetersPerMile, longRaceM: 3 * MetersPerMile}
+)
+
+// MetersPerMile is the length of the international mile.
+const MetersPerMile = 1609.344
+
+// CalculateRaceSplits returns the checkpoints of a race, the finish included.
+// The pace goes from 1.5 % slower than the mean to 1.5 % faster.
+func CalculateRaceSplits(distance Distance, finishSec int, spacing SplitSpacing) []Split {
 	totalM := raceRules[distance].distanceM
-	stepM := 1000.0
+	stepM := spacing.shortRaceM
 	if totalM > 10000 {
-		stepM = 5000
+		stepM = spacing.longRaceM
 	}
 
 	var splits []Split

@@ -42,7 +42,7 @@ func TestPredictionRangeSpansTheNeighbouringEnduranceIndexes(t *testing.T) {
 }
 
 func TestSplitsSpeedUpToTheFinishTime(t *testing.T) {
-	splits := planner.CalculateRaceSplits(planner.Distance21K, 6000)
+	splits := planner.CalculateRaceSplits(planner.Distance21K, 6000, planner.KilometerSpacing)
 
 	require.Len(t, splits, 5)
 	assert.Equal(t, 6000, splits[4].ElapsedSec)

@@ -13,7 +13,7 @@ func BuildRoutines(runner Runner, exercises []Exercise, progress ChainProgress, 
 	selector := newExerciseSelector(runner, exercises, progress, painAreas)
 	var routines []Routine
 	addStrength := func(id string, patterns ...Pattern) {
-		if block, ok := selector.buildStrength(patterns, false); ok {
+		if block, ok := selector.buildStrength(patterns, selector.rule.maxSets); ok {
 			routines = append(routines, Routine{ID: id, Type: TypeStrength, Blocks: selector.addMobility([]Block{block}, 0, false)})
 		}
 	}

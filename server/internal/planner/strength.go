@@ -53,8 +53,8 @@ func (s exerciseSelector) prioritizePatterns(patterns []Pattern, allowsJumps boo
 }
 
 // buildStrength takes the level's number of exercises from the first patterns
-// that have a safe one. It returns false if none has.
-func (s exerciseSelector) buildStrength(patterns []Pattern, isLight bool) (Block, bool) {
+// that have a safe one, with setCount sets each. It returns false if none has.
+func (s exerciseSelector) buildStrength(patterns []Pattern, setCount int) (Block, bool) {
 	block := Block{Kind: KindStrength, Role: RoleMain}
 	for _, pattern := range patterns {
 		exercise, ok := s.findCurrentExercise(pattern)
@@ -62,9 +62,7 @@ func (s exerciseSelector) buildStrength(patterns []Pattern, isLight bool) (Block
 			continue
 		}
 		dose := s.newStrengthDose(exercise)
-		if isLight {
-			dose.Sets = s.rule.minSets
-		}
+		dose.Sets = setCount
 		setSec := (dose.HoldSec + secPerRep*(dose.MinReps+dose.MaxReps)/2) * countSides(dose.IsPerSide)
 		block.DurationSec += dose.Sets*setSec + (dose.Sets-1)*dose.RestSec + transitionSec
 		if block.Exercises = append(block.Exercises, dose); len(block.Exercises) == s.rule.exerciseCount {

@@ -103,6 +103,21 @@ func TestStrengthComesTwiceAWeekUnlessTheLongRunSplitsThreeDays(t *testing.T) {
 	}
 }
 
+func TestPerformanceStrengthHasTwoSetsInAReturnWeek(t *testing.T) {
+	input := newInput(newRacer(planner.Distance10K, getDate(200)))
+	input.Pauses = []planner.Pause{{StartDate: monday, EndDate: getDate(6)}}
+
+	sessions := filterSessions(generateMonth(t, input).Sessions, hasStrength)
+
+	assert.Equal(t, 2, countFirstExerciseSets(selectSessions(sessions, getDate(7), 7)[0]))
+	assert.Equal(t, 3, countFirstExerciseSets(selectSessions(sessions, getDate(14), 7)[0]))
+}
+
+func countFirstExerciseSets(session planner.Session) int {
+	index := slices.IndexFunc(session.Blocks, func(block planner.Block) bool { return block.Kind == planner.KindStrength })
+	return session.Blocks[index].Exercises[0].Sets
+}
+
 func TestAlternativesLeaveOutInjuredAreas(t *testing.T) {
 	runner := newFitnessRunner()
 	runner.InjuryAreas = []planner.Area{"hip"}

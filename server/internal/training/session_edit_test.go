@@ -168,6 +168,17 @@ func TestRaceDayHasSplitsToTheFinish(t *testing.T) {
 	assert.InDelta(t, 5000, splits[len(splits)-1].DistanceM, 1e-9)
 }
 
+func TestRaceSplitsFollowMileMarkersInImperialUnits(t *testing.T) {
+	runner := newTestedTrainee(t, withRace("5k", 28*60, "2027-01-31"), func(user *account.User) { user.Units = "imperial" })
+
+	var distancesM []float64
+	for _, split := range *runner.getSessionOn("2027-01-31").RaceSplits {
+		distancesM = append(distancesM, split.DistanceM)
+	}
+
+	assert.InDeltaSlice(t, []float64{1609.3, 3218.7, 4828, 5000}, distancesM, 0.1)
+}
+
 func TestBetaBlockersRemoveHeartRateTargets(t *testing.T) {
 	runner := newTestedTrainee(t, func(user *account.User) { user.Anamnesis.TakesBetaBlockers = true })
 

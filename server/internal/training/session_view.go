@@ -106,9 +106,13 @@ func (s *state) calculateRaceSplits(session Session) []planner.Split {
 	if session.MasKmh == 0 {
 		return nil
 	}
+	spacing := planner.KilometerSpacing
+	if s.user.Units == "imperial" {
+		spacing = planner.MileSpacing
+	}
 	for _, prediction := range planner.PredictRaces(session.MasKmh, s.plan.WeeklyRunSec) {
 		if prediction.Distance == distance {
-			return planner.CalculateRaceSplits(distance, prediction.TimeSec)
+			return planner.CalculateRaceSplits(distance, prediction.TimeSec, spacing)
 		}
 	}
 	return nil

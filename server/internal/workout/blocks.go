@@ -50,6 +50,10 @@ type BlockResult struct {
 	Verdict      Verdict `json:"verdict,omitempty"`
 }
 
+func precedesRace(blocks []PerformedBlock, index int) bool {
+	return index+1 < len(blocks) && blocks[index+1].Zone == string(planner.EffortRace)
+}
+
 func measureBlock(block PerformedBlock, durationSec, distanceM float64) BlockResult {
 	result := BlockResult{
 		BlockPlan:   block.BlockPlan,

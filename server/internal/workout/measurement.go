@@ -13,7 +13,6 @@ import (
 )
 
 const (
-	metersPerMile     = 1609.344
 	zoneSegmentM      = 100
 	maxMeanSpeedKmh   = 30
 	speedAllowanceSec = 60
@@ -70,7 +69,11 @@ func measureUpload(upload Upload, now time.Time) measurement {
 		Cells:            []territory.CellResult{},
 		SharedCells:      []h3.Cell{},
 	}}
-	for _, block := range upload.Blocks {
+	for index, block := range upload.Blocks {
+		if precedesRace(upload.Blocks, index) {
+			// The block includes the wait at the start line, so its pace cannot be held to a target.
+			block.FastestPaceSecPerKm, block.SlowestPaceSecPerKm = 0, 0
+		}
 		blockResult := measureBlock(block, upload.getActiveSec(block.Interval), recording.DistanceDuring(block.Interval))
 		result.workout.Breakdown.Blocks = append(result.workout.Breakdown.Blocks, blockResult)
 	}
@@ -109,7 +112,7 @@ func (m *measurement) addRecording(recording *track.Track, hasMockedFixes bool, 
 
 	m.paceSegments = getSplits(recording, zoneSegmentM)
 	workout.Breakdown.KmSplits = getSplits(recording, 1000)
-	workout.Breakdown.MileSplits = getSplits(recording, metersPerMile)
+	workout.Breakdown.MileSplits = getSplits(recording, planner.MetersPerMile)
 	if hasMockedFixes {
 		workout.NoCaptureReason = ReasonMockedLocation
 		return

@@ -77,6 +77,20 @@ func TestEachBlockIsJudgedAgainstItsTarget(t *testing.T) {
 	require.InDelta(t, 400, *workout.Blocks[0].DistanceM, 1)
 }
 
+func TestWaitingAtTheStartLineDoesNotMarkTheWarmUpTooSlow(t *testing.T) {
+	server := apitest.NewServer(t)
+	run := server.BuildStraightRun(
+		apitest.Leg{DurationSec: 120, SpeedKmh: 12}, apitest.Leg{DurationSec: 120}, apitest.Leg{DurationSec: 120, SpeedKmh: 15})
+	warmUp, race := buildBlock("run", 0, 240), buildBlock("run", 240, 360)
+	warmUp.TargetFastestPaceSecPerKm, warmUp.TargetSlowestPaceSecPerKm = new(290.0), new(310.0)
+	race.Zone = new("race")
+	run.Blocks = &[]generated.PerformedBlock{warmUp, race}
+
+	workout := server.CreateRunner().UploadWorkout(run)
+
+	require.Nil(t, workout.Blocks[0].Verdict)
+}
+
 func TestDistanceAndPaceOfAHybridWorkoutComeFromItsRunBlocks(t *testing.T) {
 	server := apitest.NewServer(t)
 	run := server.BuildStraightRun(twoKilometers, apitest.Leg{DurationSec: 300, SpeedKmh: 4})
