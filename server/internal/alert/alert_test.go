@@ -101,3 +101,30 @@ func TestBlockHidesSocialAlertsAndTheirCount(t *testing.T) {
 	require.Empty(t, listAlerts(runner, "").Items)
 	require.Zero(t, countUnread(runner))
 }
+
+func listStoredRanks(t *testing.T, server *apitest.Server) []int {
+	t.Helper()
+	var ranks []int
+	require.NoError(t, server.DB.Table("alerts").Order("rank").Pluck("rank", &ranks).Error)
+	return ranks
+}
+
+func TestReadAlertsAreDeletedAfter180Days(t *testing.T) {
+	server := apitest.NewServer(t)
+	markRead(createRankedAlerts(t, server), nil)
+	server.Clock.Advance(180 * 24 * time.Hour)
+
+	server.RunJobs()
+
+	require.Equal(t, []int{3}, listStoredRanks(t, server))
+}
+
+func TestUnreadAlertsAreKept(t *testing.T) {
+	server := apitest.NewServer(t)
+	createRankedAlerts(t, server)
+	server.Clock.Advance(365 * 24 * time.Hour)
+
+	server.RunJobs()
+
+	require.Equal(t, []int{1, 2, 3}, listStoredRanks(t, server))
+}

@@ -41,6 +41,7 @@ func (a *Application) wireFeatures() {
 	a.Jobs.Register(jobs.Job{Name: "freeze_seasons", Schedule: "* * * * *", Run: a.Season.FreezeEndedSeasons})
 	a.Jobs.Register(jobs.Job{Name: "roll_over_plans", Schedule: "*/15 * * * *", Run: a.Training.RollOverDuePlans})
 	a.Jobs.Register(jobs.Job{Name: "decay_cells", Schedule: "*/5 * * * *", Run: a.Territory.DecayCells})
+	a.Jobs.Register(jobs.Job{Name: "delete_expired_alerts", Schedule: "37 3 * * *", Run: a.Alert.DeleteExpired})
 }
 
 func (a *Application) wirePush() {
