@@ -12,6 +12,7 @@ import { createSnapshot } from './snapshot';
  * @property {object} body The WorkoutUpload or TestUpload without fixes, health data and `sentAt`.
  * @property {UploadFigures} figures
  * @property {import('../data/apiError').ApiError} [error] Why the last attempt failed.
+ * @property {boolean} [isDelayed] It was not accepted right after the recording ended.
  * @property {string} [resultId] The server's id, which differs when another workout overlaps.
  *
  * @typedef {object} UploadFigures What the phone measured, to show until the server answers.

@@ -11,6 +11,7 @@ export const {
   useGetSessionQuery,
   useListMoveOptionsQuery,
   useMoveSessionMutation,
+  usePrefetch,
   useRepeatFirstMonthMutation,
   useRestoreSessionMutation,
   useSkipSessionMutation,

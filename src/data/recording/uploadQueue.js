@@ -79,7 +79,7 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
     const { data, error } = await readAndSend(upload);
     if (data) {
       updateUpload(id, { status: 'uploaded', resultId: data.id, error: undefined });
-      acceptances.emit(upload);
+      acceptances.emit({ ...upload, resultId: data.id });
       await removeStored(id);
       return true;
     }
@@ -118,6 +118,9 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
       }
     }
     isFlushing = false;
+    uploads
+      .filter(({ status, isDelayed }) => status !== 'uploaded' && !isDelayed)
+      .forEach(({ id }) => updateUpload(id, { isDelayed: true }));
     scheduleRetry();
   }
 
@@ -128,7 +131,7 @@ export function createUploadQueue({ services, storage, send, canSend, onChange }
     onAccept: acceptances.subscribe,
     flush,
     restore(storedUploads) {
-      insertUploads(storedUploads);
+      insertUploads(storedUploads.map(upload => ({ ...upload, isDelayed: true })));
       flush();
     },
     add(upload, fixes) {

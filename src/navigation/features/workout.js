@@ -1,4 +1,5 @@
 import { WorkoutHistoryScreen } from '../../screens/WorkoutHistory/WorkoutHistoryScreen';
+import { LateSummaryNotifier } from '../../screens/WorkoutSummary/LateSummaryNotifier';
 import { WorkoutSummaryScreen } from '../../screens/WorkoutSummary/WorkoutSummaryScreen';
 
 /** @type {import('./index').Feature} */
@@ -7,4 +8,5 @@ export const workoutFeature = {
     WorkoutHistory: { component: WorkoutHistoryScreen, path: 'workouts' },
     WorkoutSummary: { component: WorkoutSummaryScreen, path: 'workouts/:workoutId' },
   },
+  overlays: [LateSummaryNotifier],
 };

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeepAliveCard } from '../../components/KeepAliveCard';
 import { MonthOutlineCard } from '../../components/MonthOutlineCard';
@@ -6,8 +7,7 @@ import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
-import { useGetHomeQuery } from '../../data/api/plan';
-import { useSession } from '../../data/useSession';
+import { useGetHomeQuery, usePrefetch } from '../../data/api/plan';
 import { formatWeekKind } from '../../format/plan';
 import { useTheme } from '../../theme';
 import { HomeHero } from './HomeHero';
@@ -18,6 +18,7 @@ import { StreakCard } from './StreakCard';
 import { TrainingTools } from './TrainingTools';
 import { useCurrentHome } from './useCurrentHome';
 import { UpcomingList } from './UpcomingList';
+import { useFeedbackPrompt } from './useFeedbackPrompt';
 import { WeekList } from './WeekList';
 import { WeekNotice } from './WeekNotice';
 import { WeekStrip } from './WeekStrip';
@@ -52,6 +53,7 @@ function SessionList({ home: { week, today, nextSession } }) {
 }
 
 function HomeContent({ home }) {
+  const prompts = [useFeedbackPrompt(), ...home.prompts].filter(Boolean);
   const hasWeek = home.state === 'active' || home.week.sessions.length > 0;
 
   return (
@@ -59,7 +61,7 @@ function HomeContent({ home }) {
       <OfflineBanner />
       {hasWeek ? <WeekStrip week={home.week} today={home.today} /> : null}
       <HomeHero home={home} />
-      {home.prompts.slice(0, MAX_PROMPT_COUNT).map(prompt => (
+      {prompts.slice(0, MAX_PROMPT_COUNT).map(prompt => (
         <PromptCard key={prompt.kind} prompt={prompt} />
       ))}
       {home.state === 'active' ? <WeekNotice session={home.nextSession} /> : null}
@@ -79,8 +81,16 @@ export function HomeScreen() {
   const { isNarrow } = useTheme();
   const query = useGetHomeQuery();
   const home = useCurrentHome(query.currentData);
-  // Caches the lesson and the last strength results, for a session that starts offline.
-  useSession(home?.nextSession?.id);
+  const prefetchSession = usePrefetch('getSession', { force: true });
+  const nextSessionId = home?.nextSession?.id;
+
+  // Caches the lesson and the last strength results, for a session that starts offline. A
+  // subscription would refetch together with Home, even if the plan no longer has the session.
+  useEffect(() => {
+    if (nextSessionId) {
+      prefetchSession({ sessionId: nextSessionId });
+    }
+  }, [prefetchSession, nextSessionId, query.fulfilledTimeStamp]);
 
   return (
     <Screen onRefresh={query.refetch}>

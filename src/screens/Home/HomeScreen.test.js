@@ -9,8 +9,9 @@ import {
   buildWeekSessions,
 } from '../../../test/builders/plan';
 import { buildSession } from '../../../test/builders/session';
-import { storeQueuedWorkout } from '../../../test/builders/workout';
+import { buildWorkout, storeQueuedWorkout } from '../../../test/builders/workout';
 import { renderScreen } from '../../../test/renderScreen';
+import { baseApi } from '../../data/baseApi';
 import { HomeScreen } from './HomeScreen';
 
 const [easyRun, intervals, hybrid] = buildWeekSessions();
@@ -144,6 +145,51 @@ test('caches the next session for use without a connection', async () => {
   await waitFor(() =>
     expect(api.getRequests('GET /sessions/{sessionId}')[0].path).toBe(`/sessions/${intervals.id}`),
   );
+});
+
+test('a change of the plan does not refetch the session that it removed', async () => {
+  const { api, store } = await renderHome(buildHome());
+  const listSessionPaths = () =>
+    api.getRequests('GET /sessions/{sessionId}').map(({ path }) => path);
+  await waitFor(() => expect(listSessionPaths()).toHaveLength(1));
+  api.setRecord('GET /home', buildHome({ nextSession: hybrid }));
+
+  await act(async () => store.dispatch(baseApi.util.invalidateTags(['Plan'])));
+
+  await waitFor(() =>
+    expect(listSessionPaths()).toEqual([`/sessions/${intervals.id}`, `/sessions/${hybrid.id}`]),
+  );
+});
+
+describe('after a session that had to wait for its upload', () => {
+  function renderAfterUpload(workout) {
+    const { endedAt, durationSec } = workout;
+    const body = { source: 'none', sessionId: easyRun.id, endedAt, elapsedMs: durationSec * 1000 };
+    return renderHome(buildHome(), {
+      records: { 'PUT /workouts/{workoutId}': workout, 'GET /workouts/{workoutId}': workout },
+      prepare: services => storeQueuedWorkout(services, { body }),
+    });
+  }
+
+  test('leads to its summary to ask how it felt', async () => {
+    const workout = buildWorkout();
+    const { destinations } = await renderAfterUpload(workout);
+
+    await pressButton(/How did it feel/);
+
+    expect(destinations).toEqual([{ name: 'WorkoutSummary', params: { workoutId: workout.id } }]);
+  });
+
+  test('stops asking once it is rated', async () => {
+    const workout = buildWorkout();
+    const { api, store } = await renderAfterUpload(workout);
+    await screen.findByText('How did it feel?');
+    api.setRecord('GET /workouts/{workoutId}', { ...workout, feedback: { effort: 'aboutRight' } });
+
+    await act(async () => store.dispatch(baseApi.util.invalidateTags(['Workouts'])));
+
+    await waitFor(() => expect(screen.queryByText('How did it feel?')).toBeNull());
+  });
 });
 
 test('shows the cached week after a restart, before the server answers', async () => {

@@ -13,6 +13,7 @@ import { createThemedStyles, useTheme } from '../../theme';
 
 const PROMPTS = {
   afterTest: { icon: Footprints, screenName: 'StartWorkout' },
+  feedback: { icon: MessageCircleHeart, screenName: 'WorkoutSummary' },
   monthReview: { icon: CalendarCheck, screenName: 'MonthReview' },
   screening: { icon: HeartPulse, screenName: 'EditScreening' },
   nextGoal: { icon: Trophy, screenName: 'EditGoal' },
@@ -25,9 +26,10 @@ const PROMPTS = {
 
 /**
  * Something that is due. A kind that is newer than the app is left out.
- * @param {{prompt: import('../../data/generated/schema').HomePrompt}} props
+ * @param {{prompt: import('../../data/generated/schema').HomePrompt |
+ *   {kind: 'feedback', workoutId: string}}} props
  */
-export function PromptCard({ prompt: { kind, dayCount, sessionId } }) {
+export function PromptCard({ prompt: { kind, dayCount, sessionId, workoutId } }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -37,9 +39,11 @@ export function PromptCard({ prompt: { kind, dayCount, sessionId } }) {
     return null;
   }
   const { icon: Icon, screenName } = PROMPTS[kind];
-  const params = { idle: { idleDayCount: dayCount }, afterTest: { sessionId, isAfterTest: true } }[
-    kind
-  ];
+  const params = {
+    idle: { idleDayCount: dayCount },
+    afterTest: { sessionId, isAfterTest: true },
+    feedback: { workoutId },
+  }[kind];
   return (
     <ListRow
       leading={

@@ -20,7 +20,9 @@ function OtherDayNote({ sessionId, today }) {
 
 /** @param {{session: import('../../data/generated/schema').Session, today: string}} props */
 export function StartButton({ session, today }) {
-  const startButton = useStartSession(session);
+  const startButton = useStartSession(session, {
+    isReplacedByTest: session.scheduledDate !== today,
+  });
 
   return (
     <>
