@@ -14,6 +14,7 @@ import {
 import { buildSession, PLAN_ID } from '../../../test/builders/session';
 import { buildNoKeepAlive } from '../../../test/builders/territory';
 import { buildAssessment } from '../../../test/builders/training';
+import { buildWorkout, storeQueuedWorkout } from '../../../test/builders/workout';
 import { buildErrorRecord, PENDING } from '../../api/memoryApi';
 
 const SESSION_ROUTE = 'GET /sessions/{sessionId}';
@@ -138,8 +139,33 @@ const homeStates = [
 ];
 
 const sessionStates = [
+  createHomeState('late-feedback', buildHome(), {
+    records: {
+      'PUT /workouts/{workoutId}': buildWorkout(),
+      'GET /workouts/{workoutId}': buildWorkout(),
+    },
+    prepare: services =>
+      storeQueuedWorkout(services, {
+        body: {
+          source: 'none',
+          sessionId: intervals.id,
+          endedAt: buildWorkout().endedAt,
+          elapsedMs: 600000,
+        },
+      }),
+  }),
   createSessionState('intervals', buildDetail('intervals')),
   createSessionState('hybrid', buildDetail('hybrid', { scheduledDate: '2027-01-15' })),
+  createSessionState(
+    'pain',
+    buildDetail('hybrid', {
+      reasons: [
+        { code: 'easyRun' },
+        { code: 'strengthAfterRun' },
+        { code: 'painAdjusted', params: { area: 'calf' } },
+      ],
+    }),
+  ),
   createSessionState('pyramid', buildDetail('threshold', { movedFromDate: '2027-01-12' })),
   createSessionState('run-walk', buildDetail('runWalk', { phase: 'foundation' })),
   createSessionState('retest', buildDetail('test')),

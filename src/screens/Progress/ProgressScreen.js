@@ -1,3 +1,5 @@
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 import History from 'lucide-react-native/icons/history';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useGetProgressInsightsQuery, useGetProgressQuery } from '../../data/api/content';
+import { useCurrentUser } from '../../data/useCurrentUser';
 import { formatDate } from '../../format/time';
 import { FitnessCard } from './FitnessCard';
 import { Insights } from './Insights';
@@ -23,13 +26,15 @@ const RANGES = {
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation('progress');
+  const { createdAt } = useCurrentUser();
   const [range, setRange] = useState('threeMonths');
   const { weekCount, startDateStyle } = RANGES[range];
   const query = useGetProgressQuery({ weekCount });
   const hasInsights = query.data?.hasInsights ?? false;
   const insightsQuery = useGetProgressInsightsQuery({ weekCount }, { skip: !hasInsights });
 
-  const startDate = query.currentData?.weeks[0].startDate;
+  const rangeStartDate = query.currentData?.weeks[0].startDate;
+  const startDate = rangeStartDate && max([parseISO(rangeStartDate), parseISO(createdAt)]);
 
   function handleRefresh() {
     return Promise.all([query.refetch(), hasInsights ? insightsQuery.refetch() : null]);

@@ -39,6 +39,15 @@ function pressButton(name) {
   return userEvent.press(screen.getByRole('button', { name }));
 }
 
+test.each([
+  ['2026-10-12T10:00:00Z', 'Since December'],
+  ['2027-01-05T10:00:00Z', 'Since January'],
+])('an account created at %s is captioned "%s"', async (createdAt, expectedCaption) => {
+  await renderProgress({ weeks }, { user: buildUser({ createdAt }) });
+
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+});
+
 describe('fitness', () => {
   test('the latest test shows MAS, VO₂max and the change over the range', async () => {
     await renderProgress({ tests });

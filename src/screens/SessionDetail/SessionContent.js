@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -17,6 +18,7 @@ import {
   buildSessionBars,
   findHybridBlock,
   formatPhase,
+  formatReason,
   formatReasons,
   formatSessionTitle,
 } from '../../format/session';
@@ -27,7 +29,9 @@ import { groupBlocks } from './groupBlocks';
 import { RaceSplits } from './RaceSplits';
 import { RepeatRows, RunRow } from './RunRows';
 
-function StatusPills({ session: { status, movedFromDate, isOptional } }) {
+const isPainReason = reason => reason.code === 'painAdjusted';
+
+function StatusPills({ session: { status, movedFromDate, isOptional, reasons } }) {
   const { t } = useTranslation('plan');
   const styles = useStyles();
   const pills = [
@@ -41,6 +45,9 @@ function StatusPills({ session: { status, movedFromDate, isOptional } }) {
       label: t('session.movedFrom', { date: formatDate(movedFromDate, 'weekdayDayMonth') }),
       icon: CalendarClock,
     },
+    ...reasons
+      .filter(isPainReason)
+      .map(reason => ({ label: formatReason(reason), icon: Stethoscope })),
   ].filter(Boolean);
 
   return pills.length > 0 ? (
@@ -92,7 +99,7 @@ export function SessionContent({ session }) {
   const title = formatSessionTitle(session);
   const duration = formatDuration(session.durationSec);
   const kind = findHybridBlock(session) ? t('session.hybrid') : formatPhase(session.phase);
-  const explanation = formatReasons(session.reasons);
+  const explanation = formatReasons(session.reasons.filter(reason => !isPainReason(reason)));
 
   return (
     <>

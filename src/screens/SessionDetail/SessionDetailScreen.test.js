@@ -37,6 +37,16 @@ test.each(['Repeat 5 times', '100% MAS · 4:33 /km', /Short, fast efforts raise/
   },
 );
 
+test('reported pain is a label and does not lengthen the explanation', async () => {
+  const reasons = [{ code: 'strength' }, { code: 'painAdjusted', params: { area: 'knee' } }];
+  await renderSession(buildSession('hybrid', { reasons }));
+
+  expect(await screen.findByText('Exercises adapted for pain (knee)')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Stronger legs and hips cope better with every step you run.'),
+  ).toBeOnTheScreen();
+});
+
 test('lists the sets of a hybrid session', async () => {
   await renderSession(buildSession('hybrid'));
 
