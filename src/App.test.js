@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorRecord, PENDING } from '../dev/api/memoryApi';
 import { buildNewUser } from '../test/builders/account';
 import { buildHome } from '../test/builders/plan';
@@ -7,7 +7,9 @@ import { App } from './App';
 
 async function startApp(options) {
   const { services } = await createTestServices(options);
-  return render(<App services={services} />);
+  const view = render(<App services={services} />);
+  await act(async () => {});
+  return view;
 }
 
 test('starts on Welcome without a session', async () => {

@@ -1,4 +1,3 @@
-import { cleanup } from '@testing-library/react-native';
 import { createMemoryServices } from '../dev/api/createMemoryServices';
 import contract from '../server/api/openapi.yaml';
 import { baseApi } from '../src/data/baseApi';
@@ -9,7 +8,6 @@ const findContractViolations = createContractValidator(contract);
 const activeEnvironments = [];
 
 afterEach(() => {
-  cleanup();
   const environments = activeEnvironments.splice(0);
   for (const { store } of environments) {
     // Cancels the timers that expire unused cache entries.

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getUserRecordings } from '../src/data/recording/getUserRecordings';
 import { buildUser } from './builders/account';
 import { buildExercise } from './builders/content';
@@ -55,4 +55,9 @@ export async function renderRecordingScreen(Component, { plan, records, ...optio
     }
   });
   return { ...environment, recorder, runner };
+}
+
+/** Presses a button and lets the screen settle. Of several with one name, it takes the topmost. */
+export function performPress(name) {
+  return perform(() => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }

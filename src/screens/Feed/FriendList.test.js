@@ -29,9 +29,10 @@ test('sends a request to a runner found by name', async () => {
     [ADD_ROUTE]: sentRequest,
   });
   fireEvent.changeText(screen.getByLabelText('Search runners by name'), ' no ');
+  await screen.findByRole('button', { name: 'Add Noor as a friend' });
+  api.setRecord('GET /runners', { items: [sentRequest] });
 
   await pressButton('Add Noor as a friend');
-  api.setRecord('GET /runners', { items: [sentRequest] });
 
   await screen.findByRole('button', { name: 'Cancel request to Noor' });
   expect(api.getRequests('GET /runners')[0].params).toEqual({ query: 'no' });

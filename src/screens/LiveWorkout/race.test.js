@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildRunBlock } from '../../../test/builders/recording';
-import { perform, renderRecordingScreen } from '../../../test/renderRecordingScreen';
+import { perform, performPress, renderRecordingScreen } from '../../../test/renderRecordingScreen';
 import { LiveWorkoutScreen } from './LiveWorkoutScreen';
 
 const BLOCKS = [
@@ -9,13 +9,11 @@ const BLOCKS = [
   buildRunBlock({ role: 'coolDown', effort: 'walk', durationSec: 300 }),
 ];
 
-const pressButton = name => perform(() => fireEvent.press(screen.getByRole('button', { name })));
-
 /** Warms up for twice the planned time, and starts the race. */
 async function startRace() {
   const { runner } = await renderRecordingScreen(LiveWorkoutScreen, { plan: { blocks: BLOCKS } });
   await perform(() => runner.runNorth(120, 9));
-  await pressButton('Start the race');
+  await performPress('Start the race');
   return runner;
 }
 
@@ -33,7 +31,7 @@ test('near the finish line, the main button ends the race', async () => {
   const runner = await startRace();
   await perform(() => runner.runNorth(240, 15));
 
-  await pressButton('I’ve finished');
+  await performPress('I’ve finished');
 
   expect(screen.getByText('Cool-down walk')).toBeOnTheScreen();
 });
