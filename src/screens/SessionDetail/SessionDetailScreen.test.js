@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorRecord } from '../../../dev/api/memoryApi';
 import { buildExercise } from '../../../test/builders/content';
@@ -10,8 +11,8 @@ const SESSION_ROUTE = 'GET /sessions/{sessionId}';
 const MOVE_ROUTE = 'POST /sessions/{sessionId}/move';
 const WORKOUT_ID = '00000000-0000-4000-8000-0000000000b1';
 
-function renderSession(session, records) {
-  return renderScreen(SessionDetailScreen, {
+function renderSession(session, records, Component = SessionDetailScreen) {
+  return renderScreen(Component, {
     params: { sessionId: session.id },
     records: {
       [SESSION_ROUTE]: session,
@@ -152,6 +153,26 @@ test('warns before a later session is started on a day that does not suit it', a
   });
 
   expect(await screen.findByText(/moves to today. That would put two hard/)).toBeOnTheScreen();
+});
+
+test('a test that is taken early closes its session, which saving the test removes', async () => {
+  const Stack = createNativeStackNavigator();
+  const EmptyScreen = () => null;
+  const SessionStack = ({ route }) => (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="SessionDetail"
+        component={SessionDetailScreen}
+        initialParams={route.params}
+      />
+      <Stack.Screen name="TestIntro" component={EmptyScreen} />
+    </Stack.Navigator>
+  );
+  await renderSession(buildSession('test', { scheduledDate: '2027-01-15' }), {}, SessionStack);
+
+  await pressButtons('Start the test');
+
+  expect(screen.UNSAFE_queryByType(SessionDetailScreen)).toBeNull();
 });
 
 test('a race cannot be started before its day', async () => {
