@@ -68,6 +68,7 @@ const badgeStates = [
   { name: 'badges-unseen', records: unseenRecords },
   { name: 'badges-loading', records: { 'GET /badges': PENDING } },
   { name: 'badges-error', records: { 'GET /badges': buildErrorRecord() } },
+  { name: 'badges-offline', play: ({ services }) => services.network.setOnline(false) },
   { name: 'badges-detail-earned', play: ({ pressControl }) => pressControl('Fresh Tracks') },
   { name: 'badges-detail-locked', play: ({ pressControl }) => pressControl('Half Marathoner') },
   {
@@ -89,6 +90,12 @@ export const states = [
   ...badgeStates.map(state => ({ screen: 'Badges', ...state })),
   { name: 'badge-unlock', screen: 'BadgeUnlock', records: unseenRecords },
   { name: 'badge-unlock-none', screen: 'BadgeUnlock', records: { 'POST /badges/seen': null } },
+  { name: 'badge-unlock-loading', screen: 'BadgeUnlock', records: { 'GET /badges': PENDING } },
+  {
+    name: 'badge-unlock-error',
+    screen: 'BadgeUnlock',
+    records: { 'GET /badges': buildErrorRecord() },
+  },
   {
     name: 'badge-unlock-banner',
     screen: 'Feed',

@@ -114,6 +114,7 @@ function pressControls(...names) {
   };
 }
 
+const goOffline = ({ services }) => services.network.setOnline(false);
 const searchRunners = ({ fillField }) => fillField('Search runners', 'in');
 const notFound = buildErrorRecord(404, 'not_found');
 const noItems = { items: [] };
@@ -157,6 +158,9 @@ const feedStates = [
 const friendStates = [
   { name: 'friends' },
   { name: 'friends-empty', records: { 'GET /friends': buildFriendList([]) } },
+  { name: 'friends-loading', records: { 'GET /friends': PENDING } },
+  { name: 'friends-error', records: { 'GET /friends': buildErrorRecord() } },
+  { name: 'friends-offline', play: goOffline },
   { name: 'friends-remove', play: pressControls('Friends with Duarte') },
   {
     name: 'friends-search',
@@ -192,6 +196,18 @@ const postStates = [
   },
   { name: 'post-loading', records: { 'GET /feed': PENDING, 'GET /posts/{postId}': PENDING } },
   { name: 'post-gone', records: { 'GET /posts/{postId}': notFound } },
+  {
+    name: 'post-error',
+    records: { 'GET /feed': PENDING, 'GET /posts/{postId}': buildErrorRecord() },
+  },
+  {
+    name: 'post-comments-error',
+    records: {
+      'GET /posts/{postId}': posts[1],
+      'GET /posts/{postId}/comments': buildErrorRecord(),
+    },
+  },
+  { name: 'post-offline', play: goOffline },
 ];
 
 const profileStates = [
@@ -209,11 +225,16 @@ const profileStates = [
   },
   { name: 'runner-loading', records: { 'GET /runners/{userId}': PENDING } },
   { name: 'runner-gone', records: { 'GET /runners/{userId}': notFound } },
+  { name: 'runner-error', records: { 'GET /runners/{userId}': buildErrorRecord() } },
+  { name: 'runner-offline', play: goOffline },
 ];
 
 const blockStates = [
   { name: 'blocked' },
   { name: 'blocked-empty', records: { 'GET /blocks': noItems } },
+  { name: 'blocked-loading', records: { 'GET /blocks': PENDING } },
+  { name: 'blocked-error', records: { 'GET /blocks': buildErrorRecord() } },
+  { name: 'blocked-offline', play: goOffline },
 ];
 
 export const states = [

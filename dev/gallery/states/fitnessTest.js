@@ -96,6 +96,9 @@ export const states = [
   ),
   buildIntroState('-loading', PENDING),
   buildIntroState('-error', buildErrorRecord()),
+  buildIntroState('-offline', buildEligibility(), ({ services }) =>
+    services.network.setOnline(false),
+  ),
 
   { ...testRun, name: 'test-run-searching' },
   { ...testRun, name: 'test-run-weak-signal', play: standStill(40) },

@@ -67,6 +67,7 @@ export const states = [
   buildPauseState('-symptoms', buildInactiveHome('paused', { pause: symptomsPause })),
   buildPauseState('-no-plan', buildInactiveHome('noPlan')),
   buildPauseState('-loading', PENDING),
+  buildPauseState('-error', buildErrorRecord()),
 
   buildWeightState(''),
   buildWeightState(

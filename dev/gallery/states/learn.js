@@ -45,6 +45,7 @@ export const defaultRecords = {
 const injuredUser = buildUser({ anamnesis: buildAnamnesis({ injuryAreas: ['knee'] }) });
 const goOffline = ({ services }) => services.network.setOnline(false);
 const lesson = { screen: 'Lesson', params: { lessonId: 'land-under-your-hips' } };
+const splitSquat = { screen: 'Exercise', params: { exerciseId: 'split-squat' } };
 const videoRecords = {
   'GET /lessons': buildLessons(0, { videoUrl: 'https://youtu.be/00000000000' }),
 };
@@ -69,6 +70,7 @@ export const states = [
   { name: 'lesson-video', ...lesson, records: videoRecords },
   { name: 'lesson-video-offline', ...lesson, records: videoRecords, play: goOffline },
   { name: 'lesson-loading', ...lesson, records: { 'GET /lessons': PENDING } },
+  { name: 'lesson-error', ...lesson, records: { 'GET /lessons': buildErrorRecord() } },
   { name: 'lesson-missing', screen: 'Lesson', params: { lessonId: 'withdrawn' } },
   { name: 'exercise-library', screen: 'ExerciseLibrary' },
   { name: 'exercise-library-injured', screen: 'ExerciseLibrary', user: injuredUser },
@@ -87,7 +89,8 @@ export const states = [
     screen: 'ExerciseLibrary',
     records: { 'GET /exercises': buildErrorRecord() },
   },
-  { name: 'exercise', screen: 'Exercise', params: { exerciseId: 'split-squat' } },
+  { name: 'exercise-library-offline', screen: 'ExerciseLibrary', play: goOffline },
+  { name: 'exercise', ...splitSquat },
   { name: 'exercise-floor', screen: 'Exercise', params: { exerciseId: 'childs-pose' } },
   { name: 'exercise-stretch', screen: 'Exercise', params: { exerciseId: 'figure-four-stretch' } },
   {
@@ -96,5 +99,8 @@ export const states = [
     params: { exerciseId: 'goblet-squat' },
     user: injuredUser,
   },
+  { name: 'exercise-loading', ...splitSquat, records: { 'GET /exercises': PENDING } },
+  { name: 'exercise-error', ...splitSquat, records: { 'GET /exercises': buildErrorRecord() } },
+  { name: 'exercise-offline', ...splitSquat, play: goOffline },
   { name: 'exercise-missing', screen: 'Exercise', params: { exerciseId: 'withdrawn' } },
 ];

@@ -198,12 +198,21 @@ const sessionStates = [
       await pressControl('Saturday');
     },
   }),
+  createSessionState('move-empty', buildDetail(), {
+    records: { 'GET /sessions/{sessionId}/move-options': { items: [] } },
+    play: ({ pressControl }) => pressControl('Move or swap'),
+  }),
+  createSessionState('move-error', buildDetail(), {
+    records: { 'GET /sessions/{sessionId}/move-options': buildErrorRecord() },
+    play: ({ pressControl }) => pressControl('Move or swap'),
+  }),
   createSessionState('skip', buildDetail(), {
     async play({ pressControl }) {
       await pressControl('Change this session');
       await pressControl('Skip');
     },
   }),
+  createSessionState('offline', buildDetail(), { play: goOffline }),
   createSessionState('loading', PENDING, { records: { 'GET /home': PENDING } }),
   createSessionState('error', buildErrorRecord(), { records: { 'GET /home': PENDING } }),
 ];
@@ -215,6 +224,8 @@ export const states = [
   createMonthState('limited', buildPlan({ reasons: [{ code: 'volumeLimited' }] })),
   createMonthState('no-plan', NO_PLAN),
   createMonthState('loading', PENDING),
+  createMonthState('error', buildErrorRecord()),
+  { ...createMonthState('offline', buildPlan()), play: goOffline },
   createSeasonState('race', buildSeasonOverview()),
   createSeasonState(
     'too-near',
@@ -238,4 +249,7 @@ export const states = [
     }),
   ),
   createSeasonState('loading', PENDING),
+  createSeasonState('no-plan', NO_PLAN),
+  createSeasonState('error', buildErrorRecord()),
+  { ...createSeasonState('offline', buildSeasonOverview()), play: goOffline },
 ];

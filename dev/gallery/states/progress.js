@@ -119,6 +119,11 @@ const progressStates = [
     records: { ...premiumRecords, 'GET /progress/insights': buildProgressInsights() },
     play: scrollTo('Insights'),
   },
+  {
+    name: 'progress-insights-error',
+    records: { ...premiumRecords, 'GET /progress/insights': buildErrorRecord() },
+    play: scrollTo('Insights'),
+  },
   { name: 'progress-empty', records: { 'GET /progress': buildProgress() } },
   {
     name: 'progress-first-week',

@@ -40,6 +40,11 @@ export const states = [
     records: { 'GET /seasons': { items: [] } },
     play: ({ pressControl }) => pressControl('Past seasons'),
   },
+  {
+    name: 'ranking-seasons-error',
+    records: { 'GET /seasons': buildErrorRecord() },
+    play: ({ pressControl }) => pressControl('Past seasons'),
+  },
   { name: 'ranking-past', params: { month: '2026-12' } },
   {
     name: 'ranking-empty',

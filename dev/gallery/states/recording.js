@@ -212,6 +212,18 @@ const liveStates = [
     prepare: recordStrength(() => {}),
     play: tools => tools.pressControl('Swap'),
   },
+  {
+    name: 'live-swap-empty',
+    records: { [ALTERNATIVES_ROUTE]: { items: [] } },
+    prepare: recordStrength(() => {}),
+    play: tools => tools.pressControl('Swap'),
+  },
+  {
+    name: 'live-swap-error',
+    records: { [ALTERNATIVES_ROUTE]: buildErrorRecord() },
+    prepare: recordStrength(() => {}),
+    play: tools => tools.pressControl('Swap'),
+  },
   { name: 'live-warm-up', prepare: record(buildSessionPlan('hybrid'), ({ wait }) => wait(75)) },
   {
     name: 'live-stretching',
