@@ -119,7 +119,7 @@ test('the winner of a season reveals its badge and finds the final ranking', asy
 
   await openTabs(page, 'Territory', 'Badges');
   await pressButton(page, /You have \d+ new badges/);
-  await expect(findText(page, /^Number 1 of the region/).last()).toBeVisible();
+  await expect(findText(page, /^Number 1 in the region/).last()).toBeVisible();
   await pressButton(page, 'Close');
   await openTabs(page, 'Ranking');
   await pressButton(page, 'Past seasons');

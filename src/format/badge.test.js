@@ -20,7 +20,7 @@ test('a distance follows the unit system', () => {
 test('an earned season badge names the final rank', () => {
   const badge = buildBadge({ category: 'season', award: { id: buildId(1), rank: 3 } });
 
-  expect(formatBadgeCriteria(badge, metric)).toBe('Number 3 of the region in January 2027');
+  expect(formatBadgeCriteria(badge, metric)).toBe('Number 3 in the region in January 2027');
 });
 
 test('a metric that is newer than the app has a general description', () => {
