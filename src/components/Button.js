@@ -31,7 +31,7 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { background, foreground } = VARIANT_COLORS[variant];
 
@@ -51,7 +51,7 @@ export function Button({
       {isLoading ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
       {Icon && !isLoading ? <Icon size={isSmall ? 16 : 19} color={colors[foreground]} /> : null}
       <Text
-        variant={isSmall ? 'bodyStrong' : 'button'}
+        variant={isSmall && !isLargeText ? 'bodyStrong' : 'button'}
         color={foreground}
         align="center"
         style={styles.title}

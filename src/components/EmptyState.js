@@ -72,13 +72,13 @@ export function EmptyState({ icon, title, message, tone, action, style, children
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ isNarrow, spacing }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xxl,
+    paddingVertical: isNarrow ? spacing.xs : spacing.xxl,
     paddingHorizontal: spacing.sm,
   },
   emblem: {
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.sm,
+    marginBottom: isNarrow ? 0 : spacing.sm,
   },
   satellites: { position: 'absolute' },
   message: { maxWidth: 320 },

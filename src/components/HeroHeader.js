@@ -23,6 +23,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     minHeight: 32,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
   },

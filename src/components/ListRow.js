@@ -28,7 +28,7 @@ export function ListRow({
   style,
   ...containerProps
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = containerProps.onPress && trailing === undefined;
@@ -47,7 +47,7 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        {value ? <Text variant="button">{value}</Text> : null}
+        {value ? <Text variant={isLargeText ? 'heading' : 'button'}>{value}</Text> : null}
       </View>
       {hasChevron ? <ChevronRight size={18} color={colors.textSecondary} /> : trailing}
     </Container>

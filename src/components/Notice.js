@@ -6,20 +6,21 @@ import { getToneColors } from './tones';
 /**
  * A tinted explanation or warning. Children, such as a Button, go under the message.
  * @param {object} props
- * @param {import('react').ComponentType} [props.icon]
+ * @param {import('react').ComponentType} [props.icon] Omitted with large text, which needs the width.
  * @param {string} [props.title]
  * @param {string} [props.message]
  * @param {import('./tones').Tone} [props.tone] `danger` is announced as an alert.
  */
 export function Notice({ icon: Icon, title, message, tone = 'accent', style, children }) {
   const styles = useStyles();
-  const { backgroundColor, color } = getToneColors(useTheme().colors, tone);
+  const { colors, isLargeText } = useTheme();
+  const { backgroundColor, color } = getToneColors(colors, tone);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }, style]}
     >
-      {Icon ? <Icon size={20} color={color} /> : null}
+      {Icon && !isLargeText ? <Icon size={20} color={color} /> : null}
       <View style={styles.content}>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         {message ? <Text>{message}</Text> : null}
@@ -29,9 +30,9 @@ export function Notice({ icon: Icon, title, message, tone = 'accent', style, chi
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   notice: {
-    flexDirection: isLargeText ? 'column' : 'row',
+    flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,

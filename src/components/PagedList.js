@@ -29,14 +29,16 @@ function PageFooter({ query }) {
  * @param {object} props Other props, such as `renderItem`, go to FlatList.
  * @param {object} props.query The result of an RTK infinite query hook.
  * @param {import('react').ReactNode} [props.header]
+ * @param {boolean} [props.isBannerFirst] Puts the offline banner above a tall `header`.
  * @param {import('react').ReactElement} props.empty Shown when the list has no items.
  * @param {import('react').ReactNode} [props.skeleton]
  */
-export function PagedList({ query, header, empty, skeleton, ...listProps }) {
+export function PagedList({ query, header, isBannerFirst = false, empty, skeleton, ...listProps }) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(query.refetch);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const banner = pages ? <OfflineBanner /> : null;
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -54,8 +56,9 @@ export function PagedList({ query, header, empty, skeleton, ...listProps }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
+          {isBannerFirst ? banner : null}
           {header}
-          {pages ? <OfflineBanner /> : null}
+          {isBannerFirst ? null : banner}
         </View>
       }
       ListEmptyComponent={pages ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}

@@ -13,7 +13,7 @@ export function Pill({ label, tone = 'neutral', icon: Icon, style }) {
   return (
     <View style={[styles.pill, { backgroundColor }, style]}>
       {Icon ? <Icon size={15} color={color} /> : null}
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text variant="labelStrong" color={color} style={styles.label}>
         {label}
       </Text>
     </View>

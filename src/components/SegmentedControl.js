@@ -32,7 +32,7 @@ export function SegmentedControl({ options, value, onChange, label, isTabs = fal
             {...accessibilityProps}
           >
             <Text
-              variant={isNarrow || isLargeText ? 'captionStrong' : 'bodyStrong'}
+              variant={isNarrow || isLargeText ? 'labelStrong' : 'bodyStrong'}
               color={isSelected ? 'onBright' : 'textSecondary'}
               align="center"
             >
@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText, radii, spacing }) =
     flexBasis: isLargeText ? 'auto' : 0,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: isLargeText ? spacing.md : spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
   selectedSegment: { backgroundColor: colors.onAccent },

@@ -12,7 +12,7 @@ export function Stat({ label, value, unit, isSmall = false, color, style }) {
   const largeVariant = isNarrow ? 'subtitle' : 'stat';
   return (
     <View accessible style={[styles.stat, style]}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="label" color="textSecondary" style={styles.label}>
         {unit ? `${label}, ${unit}` : label}
       </Text>
       <Text variant={isSmall ? 'heading' : largeVariant} color={color} isTabular>
@@ -28,7 +28,8 @@ export function StatRow({ style, children }) {
   return <View style={[styles.row, style]}>{children}</View>;
 }
 
-const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
+const useStyles = createThemedStyles(({ isLargeText, isNarrow, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stat: { flexGrow: 1, flexBasis: isLargeText ? '45%' : 0, justifyContent: 'space-between' },
+  label: isNarrow ? { letterSpacing: -0.3 } : {},
 }));

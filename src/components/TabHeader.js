@@ -20,7 +20,7 @@ export function TabHeader({ title, caption }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="label" color="textSecondary">
           {caption ?? ' '}
         </Text>
         <Text variant="title" role="heading">

@@ -29,6 +29,12 @@ export function LaunchView({ profileQuery }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  view: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  view: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    backgroundColor: colors.page,
+  },
 }));

@@ -19,6 +19,9 @@ const VARIANTS = {
   bodyStrong: { font: fonts.semiBold, size: 15, lineHeight: 21, tracking: -0.1, maxScale: 2 },
   caption: { font: fonts.medium, size: 13, lineHeight: 18, tracking: 0, maxScale: 2 },
   captionStrong: { font: fonts.bold, size: 13, lineHeight: 18, tracking: 0, maxScale: 2 },
+  // Captions that share a line with other parts: stats, pills, segments and headers.
+  label: { font: fonts.medium, size: 13, lineHeight: 18, tracking: 0, maxScale: 1.5 },
+  labelStrong: { font: fonts.bold, size: 13, lineHeight: 18, tracking: 0, maxScale: 1.5 },
   overline: { font: fonts.bold, size: 12, lineHeight: 16, tracking: 0.8, maxScale: 1.6 },
   micro: { font: fonts.semiBold, size: 11, lineHeight: 14, tracking: 0, maxScale: 1.15 },
 };

@@ -126,6 +126,11 @@ const homeStates = [
     'month-finished',
     buildHome({ nextSession: undefined, week: buildHomeWeek([easyRun]) }),
   ),
+  createHomeState(
+    'empty-week',
+    buildHome({ nextSession: buildWeekSessions(1)[0], week: buildHomeWeek([]) }),
+    { play: ({ scrollToText }) => scrollToText('Coming up') },
+  ),
   createHomeState('no-plan', buildInactiveHome('noPlan'), { records: NO_CELLS }),
   createHomeState('no-plan-uncleared', buildInactiveHome('noPlan'), {
     records: NO_CELLS,

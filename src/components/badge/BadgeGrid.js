@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { BadgeArt } from './BadgeArt';
 
-/** A card that lays BadgeTiles out in three columns, or one with large text. */
+/** A card that lays BadgeTiles out in three columns, two on a narrow phone, or one with large text. */
 export function BadgeGrid({ children }) {
   return <Card style={useStyles().grid}>{children}</Card>;
 }
@@ -29,13 +29,16 @@ export function BadgeTile({ badge, children, ...containerProps }) {
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
-  tile: {
-    width: isLargeText ? '100%' : '33.3%',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-  },
-  title: { maxWidth: '100%', paddingHorizontal: spacing.xs },
-}));
+const useStyles = createThemedStyles(({ isLargeText, isNarrow, spacing }) => {
+  const columnWidth = isNarrow ? '50%' : '33.3%';
+  return {
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
+    tile: {
+      width: isLargeText ? '100%' : columnWidth,
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.md,
+    },
+    title: { maxWidth: '100%' },
+  };
+});

@@ -41,13 +41,13 @@ export function StreakCard({ home: { streakWeeks, xp, plan } }) {
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, isNarrow, spacing }) => ({
+const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
   card: {
     flexDirection: isLargeText ? 'column' : 'row',
     flexWrap: isLargeText ? 'nowrap' : 'wrap',
     justifyContent: 'space-around',
     gap: spacing.sm,
-    paddingHorizontal: isNarrow && !isLargeText ? spacing.xs : spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.lg - 2,
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

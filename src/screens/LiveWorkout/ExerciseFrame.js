@@ -84,7 +84,7 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
   );
   const footer = (
     <>
-      {timer}
+      {timer ? <View style={styles.timer}>{timer}</View> : null}
       <Controls
         action={action}
         skip={{ label: t('exercise.skip'), onPress: isLastExercise ? onFinish : skipExercise }}
@@ -99,11 +99,11 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
       <Card style={styles.figureCard}>
         <ExerciseFigure
           exercise={exercise}
-          height={FIGURE_HEIGHTS[block.isGuided ? 'guided' : 'checklist'] * (isCramped ? 0.6 : 1)}
+          height={FIGURE_HEIGHTS[block.isGuided ? 'guided' : 'checklist'] * (isCramped ? 0.5 : 1)}
         />
       </Card>
       <View style={styles.titleRow}>
-        <Text variant="title" role="heading" style={styles.title}>
+        <Text variant={isCramped ? 'subtitle' : 'title'} role="heading" style={styles.title}>
           {prescription.name}
         </Text>
         <Button
@@ -126,10 +126,9 @@ export function ExerciseFrame({ block, action, timer, onFinish, children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   figureCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
-  titleRow: isLargeText
-    ? { alignItems: 'flex-start', gap: spacing.sm }
-    : { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: isLargeText ? {} : { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  timer: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.track },
 }));

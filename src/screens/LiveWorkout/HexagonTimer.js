@@ -4,8 +4,9 @@ import { useTheme } from '../../theme';
 
 /** The HexagonDial of a live view. Props go to it. */
 export function HexagonTimer(dialProps) {
-  const { isNarrow } = useTheme();
-  return <HexagonDial size={isNarrow ? 184 : 288} style={styles.timer} {...dialProps} />;
+  const { isLargeText, isNarrow } = useTheme();
+  const regularSize = isLargeText ? 240 : 288;
+  return <HexagonDial size={isNarrow ? 184 : regularSize} style={styles.timer} {...dialProps} />;
 }
 
 const styles = StyleSheet.create({ timer: { alignSelf: 'center' } });

@@ -12,7 +12,7 @@ import { ExerciseFrame } from './ExerciseFrame';
 
 function GuidedTimer({ block }) {
   const { t } = useTranslation('recording');
-  const { colors, isNarrow } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
   const remainingSec = useRecordingField('remainingSec');
   const nextBlock = useRecording(snapshot => snapshot?.plan.blocks[snapshot.blockIndex + 1]);
@@ -40,7 +40,7 @@ function GuidedTimer({ block }) {
             {nextName ? t('live.next', { name: nextName }) : t('exercise.last')}
           </Text>
         </View>
-        <Text variant={isNarrow ? 'headline' : 'display'} role="timer" isTabular>
+        <Text variant={isNarrow || isLargeText ? 'headline' : 'display'} role="timer" isTabular>
           {formatClock(remainingSec)}
         </Text>
       </View>
@@ -70,7 +70,7 @@ export function MobilityView({ onFinish }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  timer: { gap: spacing.sm, paddingBottom: spacing.lg },
+  timer: { gap: spacing.sm, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, gap: 2 },
 }));

@@ -81,7 +81,7 @@ function PaceGauge({ target, paceSecPerKm }) {
         {labels.map(label => (
           <Text
             key={label}
-            variant="caption"
+            variant="label"
             color="textSecondary"
             align="center"
             style={styles.label}

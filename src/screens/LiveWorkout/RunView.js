@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText, isNarrow, radii, sp
   mapArea: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    minHeight: isLargeText ? 320 : 200,
+    minHeight: isLargeText ? 230 : 200,
     paddingBottom: radii.hero,
   },
   signalPill: { alignSelf: 'center' },

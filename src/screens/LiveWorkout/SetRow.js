@@ -21,7 +21,7 @@ const MAX_REPS = 200;
  */
 export function SetRow({ set, isPerSide, isCurrent, onToggle, onRepsChange }) {
   const { t } = useTranslation('recording');
-  const { colors } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
   const { setNumber, side, reps, holdSec, isDone } = set;
 
@@ -39,7 +39,11 @@ export function SetRow({ set, isPerSide, isCurrent, onToggle, onRepsChange }) {
     <View style={[styles.row, isCurrent && styles.currentRow]}>
       <View style={styles.labels}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text color={isCurrent ? 'text' : 'textSecondary'} isTabular>
+        <Text
+          variant={isNarrow || isLargeText ? 'label' : 'body'}
+          color={isCurrent ? 'text' : 'textSecondary'}
+          isTabular
+        >
           {isPerSide ? perSideAmount : amount}
         </Text>
       </View>
@@ -88,7 +92,13 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.card,
   },
   currentRow: { borderColor: colors.blocks.strength },
-  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   checkTarget: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

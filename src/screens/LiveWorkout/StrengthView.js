@@ -29,14 +29,16 @@ const REST_EXTENSION_MS = 15000;
 
 function SetTimer({ phase }) {
   const { t } = useTranslation('recording');
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { updateExercises } = useRecorder();
   return (
     <View style={styles.timer}>
       <Timer size={20} color={colors.blocks.strength} />
       <View style={styles.timerText}>
-        <Text color="textSecondary">{t(`exercise.phases.${phase}`)}</Text>
+        <Text variant={isLargeText ? 'label' : 'body'} color="textSecondary">
+          {t(`exercise.phases.${phase}`)}
+        </Text>
         <Text variant="stat" role="timer" isTabular>
           {formatClock(useRecordingField('remainingSec'))}
         </Text>
@@ -79,11 +81,14 @@ function Targets({ prescription: { minReps, maxReps, holdSec, lastSetAmounts } }
 
 export function StrengthView({ onFinish }) {
   const { t } = useTranslation('recording');
+  const { isLargeText, isNarrow } = useTheme();
   const styles = useStyles();
   const { updateExercises } = useRecorder();
   const block = useRecordingField('exerciseBlock');
   const { prescription, sets } = getCurrentExercise(block);
   const currentSetIndex = getCurrentSetIndex(block);
+  const isChecklistFirst = isNarrow || isLargeText;
+  const targets = <Targets prescription={prescription} />;
 
   function moveByExercises(count) {
     updateExercises((current, activeMs) =>
@@ -119,7 +124,7 @@ export function StrengthView({ onFinish }) {
       timer={block.timer ? <SetTimer phase={block.timer.phase} /> : null}
       onFinish={onFinish}
     >
-      <Targets prescription={prescription} />
+      {isChecklistFirst ? null : targets}
       <View style={styles.sets}>
         {sets.map((set, setIndex) => (
           <SetRow
@@ -132,6 +137,7 @@ export function StrengthView({ onFinish }) {
           />
         ))}
       </View>
+      {isChecklistFirst ? targets : null}
       {block.exerciseIndex > 0 ? (
         <Button
           isSmall

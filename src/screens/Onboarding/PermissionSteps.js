@@ -18,7 +18,7 @@ import { useTheme } from '../../theme';
 
 function PermissionStep({ frame, name, icon, onRequest }) {
   const { t } = useTranslation('onboarding');
-  const { colors } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const [pendingChoice, setPendingChoice] = useState(null);
 
   async function handleChoice(choice) {
@@ -52,7 +52,7 @@ function PermissionStep({ frame, name, icon, onRequest }) {
         </>
       }
     >
-      <HexagonEmblem icon={icon} />
+      {isNarrow || isLargeText ? null : <HexagonEmblem icon={icon} />}
       <Text variant="title" role="heading" align="center">
         {t(`permissions.${name}.title`)}
       </Text>

@@ -66,19 +66,20 @@ function RestoreButton() {
 }
 
 function PaywallFrame({ title, footer, children }) {
-  const { isNarrow } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
+  const isCompact = isNarrow || isLargeText;
   return (
     <Screen
-      background={<TerritoryArtwork height={isNarrow ? 170 : 280} />}
+      background={<TerritoryArtwork height={isCompact ? 170 : 280} />}
       header={
         <TopBar isClose>
           <RestoreButton />
         </TopBar>
       }
       footer={footer}
-      contentStyle={isNarrow ? styles.narrowContent : styles.content}
+      contentStyle={isCompact ? styles.compactContent : styles.content}
     >
-      <Text variant={isNarrow ? 'title' : 'headline'} role="heading">
+      <Text variant={isCompact ? 'title' : 'headline'} role="heading">
         {title}
       </Text>
       <Benefits />
@@ -157,7 +158,7 @@ export function PaywallScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 108 },
-  narrowContent: { paddingTop: 36 },
+  compactContent: { paddingTop: 36 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   benefitText: { flex: 1 },
   body: { marginTop: 8 },

@@ -83,6 +83,7 @@ export function PostScreen({ navigation, route }) {
     >
       <PagedList
         ref={listRef}
+        isBannerFirst
         query={{ ...commentQuery, refetch }}
         data={listComments(commentQuery)}
         renderItem={({ item }) => <CommentRow comment={item} post={post} />}

@@ -110,6 +110,7 @@ export function ProfileHero() {
             isSmall
             label={t('hero.joined')}
             value={formatDate(user.createdAt, 'shortMonthYear')}
+            style={styles.wideStat}
           />
         </StatRow>
       </HeroCard>
@@ -121,8 +122,9 @@ export function ProfileHero() {
 const useStyles = createThemedStyles(({ colors, isLargeText, radii, spacing }) => ({
   identity: isLargeText
     ? { alignItems: 'flex-start', gap: spacing.md }
-    : { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    : { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   names: { flexShrink: 1, maxWidth: '100%' },
+  wideStat: { flexGrow: 1.3 },
   pill: { marginTop: spacing.sm },
   cameraMark: {
     position: 'absolute',

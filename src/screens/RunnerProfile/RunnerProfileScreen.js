@@ -76,6 +76,7 @@ export function RunnerProfileScreen({ navigation, route }) {
       }
     >
       <PostList
+        isBannerFirst
         query={{ ...postQuery, refetch }}
         header={
           <>

@@ -29,6 +29,8 @@ import { groupBlocks } from './groupBlocks';
 import { RaceSplits } from './RaceSplits';
 import { RepeatRows, RunRow } from './RunRows';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const isPainReason = reason => reason.code === 'painAdjusted';
 
 function StatusPills({ session: { status, movedFromDate, isOptional, reasons } }) {
@@ -99,14 +101,17 @@ export function SessionContent({ session }) {
   const title = formatSessionTitle(session);
   const duration = formatDuration(session.durationSec);
   const kind = findHybridBlock(session) ? t('session.hybrid') : formatPhase(session.phase);
+  const unbrokenDuration = duration.replaceAll(' ', NO_BREAK_SPACE);
   const explanation = formatReasons(session.reasons.filter(reason => !isPainReason(reason)));
 
   return (
     <>
       <PageTitle
-        overline={[formatDate(session.scheduledDate, 'weekdayDayMonth'), kind, duration].join(
-          ' · ',
-        )}
+        overline={[
+          formatDate(session.scheduledDate, 'weekdayDayMonth'),
+          kind,
+          unbrokenDuration,
+        ].join(' · ')}
         title={title}
       />
       <StatusPills session={session} />

@@ -35,7 +35,9 @@ export function OutdoorPreview({ plan: { blocks, guide }, signal: { quality, pos
               style={styles.map}
             />
           ) : (
-            <HexagonEmblem icon={Satellite} />
+            <View style={styles.emblem}>
+              <HexagonEmblem icon={Satellite} />
+            </View>
           )}
           <GpsPill quality={quality} style={styles.pill} />
         </View>
@@ -86,14 +88,15 @@ export function ExercisesPreview({ plan }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, isNarrow, spacing }) => ({
   mapFrame: {
-    height: 210,
+    height: isNarrow ? 180 : 210,
     justifyContent: 'center',
     marginTop: -spacing.xl,
     marginHorizontal: -spacing.xl,
     backgroundColor: colors.map.ground,
   },
+  emblem: { paddingTop: spacing.xxxl + spacing.lg },
   map: { flex: 1 },
   pill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
 }));

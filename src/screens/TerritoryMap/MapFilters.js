@@ -15,7 +15,7 @@ function FilterChip({ label, leading, color, backgroundColor, ...touchableProps 
     <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.chip, backgroundColor && { backgroundColor }]}>
         {leading}
-        <Text variant="captionStrong" color={color}>
+        <Text variant="labelStrong" color={color}>
           {label}
         </Text>
       </View>
@@ -77,16 +77,18 @@ export function MapFilters({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isNarrow, radii, sizes, spacing }) => ({
-  row: { gap: isNarrow ? spacing.xs : spacing.sm, paddingHorizontal: spacing.lg },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: isNarrow ? 10 : spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.control,
-  },
-}));
+const useStyles = createThemedStyles(
+  ({ colors, isLargeText, isNarrow, radii, sizes, spacing }) => ({
+    row: { gap: isNarrow || isLargeText ? spacing.xs : spacing.sm, paddingHorizontal: spacing.lg },
+    target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: isNarrow || isLargeText ? 10 : spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: colors.control,
+    },
+  }),
+);

@@ -30,10 +30,12 @@ function useColumnStyles(durationSec) {
 }
 
 function StatColumns({ stats, durationSec, isSmall = false }) {
+  const { isLargeText } = useTheme();
   const columnStyles = useColumnStyles(durationSec);
+  const columns = isLargeText ? stats.filter(Boolean) : stats;
   return (
     <StatRow>
-      {stats.map((stat, index) =>
+      {columns.map((stat, index) =>
         stat ? (
           <Stat key={index} isSmall={isSmall} style={columnStyles[index]} {...stat} />
         ) : (
