@@ -42,7 +42,7 @@ export const test = baseTest.extend({
 
   /** One local SMTP inbox for each worker. `readCode` waits for the latest mail to an address. */
   inbox: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    // Playwright reads a fixture's dependencies from this pattern, so it must exist even when empty.
     async ({}, provide) => {
       const [smtp, web] = [await probePort(), await probePort()];
       const mailDev = new MailDev({ smtp, web, ip: '127.0.0.1', webIp: '127.0.0.1', silent: true });
