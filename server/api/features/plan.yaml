@@ -153,7 +153,8 @@ components:
       properties:
         kind:
           type: string
-          enum: [afterTest, monthReview, screening, nextGoal, idle, firstTest, retest, checkIn, weighIn]
+          enum:
+            [afterTest, monthReview, screening, nextGoal, idle, firstTest, retest, checkIn, weighIn]
         dayCount:
           type: integer
           description: Days since the last activity (idle) or the last test (retest).

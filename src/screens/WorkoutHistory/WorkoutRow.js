@@ -65,7 +65,9 @@ function formatFigures({ distanceM, durationSec, runDurationSec, setCount }, uni
     return setCount > 0 ? `${time} · ${t('history.sets', { count: setCount })}` : time;
   }
   const pace = units.formatPaceWithUnit((runDurationSec / distanceM) * 1000);
-  return [units.formatDistanceWithUnit(distanceM, 2), formatClock(runDurationSec), pace].join(' · ');
+  return [units.formatDistanceWithUnit(distanceM, 2), formatClock(runDurationSec), pace].join(
+    ' · ',
+  );
 }
 
 /** `status` is the workout's, or that of its upload while it is on the phone. */
