@@ -6,6 +6,8 @@ import { createInterface } from 'node:readline';
 import pg from 'pg';
 
 const BASE_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/postgres';
+// A Sunday. Plans and seasons follow the calendar, so results must not depend on today's date.
+const CLOCK_START = '2026-01-11T12:00:00Z';
 
 function buildDatabaseUrl(databaseName) {
   const url = new URL(BASE_DATABASE_URL);
@@ -32,16 +34,17 @@ async function readListeningUrl(serverProcess) {
 }
 
 /** Starts the dev server on a free port, with a new database that `stop` drops. */
-export async function startApiServer({ smtpPort, hasDemoData }) {
+export async function startApiServer(smtpPort) {
   const databaseName = `stridehold_e2e_${randomUUID().replaceAll('-', '')}`;
   const serverProcess = spawn(process.env.API_SERVER_PATH, {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
       API_PORT: '0',
+      CLOCK_START,
       DATABASE_URL: buildDatabaseUrl(databaseName),
       PREVIEW_ORIGIN: process.env.PREVIEW_URL,
-      SEED_DEMO: String(hasDemoData),
+      SEED_DEMO: 'false',
       SMTP_PORT: String(smtpPort),
     },
   });

@@ -38,8 +38,6 @@ function createServerControls(url) {
 }
 
 export const test = baseTest.extend({
-  hasDemoData: [false, { option: true }],
-
   /** One local SMTP inbox for each worker. `readCode` waits for the latest mail to an address. */
   inbox: [
     // Playwright reads a fixture's dependencies from this pattern, so it must exist even when empty.
@@ -65,8 +63,8 @@ export const test = baseTest.extend({
   ],
 
   /** This test's own Go server and database, so that it may move the clock. */
-  async server({ inbox, hasDemoData }, provide) {
-    const apiServer = await startApiServer({ smtpPort: inbox.smtpPort, hasDemoData });
+  async server({ inbox }, provide) {
+    const apiServer = await startApiServer(inbox.smtpPort);
     await provide(createServerControls(apiServer.url));
     await apiServer.stop();
   },

@@ -13,6 +13,7 @@ import (
 	"os/signal"
 	"strconv"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
@@ -31,6 +32,7 @@ type settings struct {
 	SMTPPort       int        `env:"SMTP_PORT" envDefault:"1025"`
 	PreviewOrigins []string   `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:5173,http://127.0.0.1:5173"`
 	SeedsDemo      bool       `env:"SEED_DEMO" envDefault:"true"`
+	ClockStart     time.Time  `env:"CLOCK_START"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 }
 
@@ -66,6 +68,9 @@ func runServer(ctx context.Context) (err error) {
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
 	adjustable := &adjustableClock{}
+	if !settings.ClockStart.IsZero() {
+		adjustable.advance(time.Until(settings.ClockStart))
+	}
 	options := devapp.BuildOptions(db, databaseURL, adjustable, log, settings.SMTPPort)
 	options.AllowedOrigins = settings.PreviewOrigins
 	app, err := application.New(options)
